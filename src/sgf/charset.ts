@@ -1,0 +1,66 @@
+import {
+  getBOMEncoding,
+  isomorphicDecode,
+  isomorphicEncode,
+  labelToName,
+  TextDecoder,
+} from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+
+/** The WHATWG name of Latin-1, which SGF defines as the default of CA. */
+const DEFAULT_CHARSET = 'windows-1252';
+const ASCII_INCOMPATIBLE_CHARSETS = ['UTF-16LE', 'UTF-16BE', 'replacement'];
+const MAX_SAMPLE_BYTE_COUNT = 4096;
+const MIN_SAMPLE_NON_ASCII_BYTE_COUNT = 24;
+
+const CHARSET_PROPERTY = /\bCA\s*\[([\w\s.:-]{1,40})\]/;
+const NON_ASCII_BYTE = /[\x80-\xff]/g;
+/** A `]` before another `]` or a non-ASCII byte is a trail byte, not the end of the value. */
+const NON_ASCII_VALUE = /\[([^[\]\x80-\xff]*)([\x80-\xff](?:[^\]]|\](?=[\]\x80-\xff])){0,1024})/g;
+const MAX_ASCII_PREFIX_LENGTH = 64;
+
+export interface DecodedFile {
+  readonly text: string;
+  /** The charset when it is a guess other than UTF-8, otherwise null. */
+  readonly guessedCharset: string | null;
+}
+
+/** Returns the charset that `label` names, or null when it cannot apply to ASCII markup. */
+function resolveLabel(label: string | null | undefined): string | null {
+  const charset = labelToName(label ?? '');
+  return charset === null || ASCII_INCOMPATIBLE_CHARSETS.includes(charset) ? null : charset;
+}
+
+/** Returns the non-ASCII property values: chardet is slow, and move lists mislead it. */
+function createSample(byteString: string): string {
+  let sample = '';
+  for (const [, asciiPrefix = '', remainder] of byteString.matchAll(NON_ASCII_VALUE)) {
+    sample += `${asciiPrefix.slice(-MAX_ASCII_PREFIX_LENGTH)}${remainder} `;
+    if (sample.length >= MAX_SAMPLE_BYTE_COUNT) break;
+  }
+  // chardet underrates every multi-byte charset on a few characters, so a short sample is repeated.
+  const nonAsciiByteCount = sample.match(NON_ASCII_BYTE)?.length ?? 1;
+  const repeatCount = Math.ceil(MIN_SAMPLE_NON_ASCII_BYTE_COUNT / nonAsciiByteCount);
+  return sample.repeat(repeatCount).slice(0, MAX_SAMPLE_BYTE_COUNT);
+}
+
+function guessCharset(byteString: string): string {
+  const sample = createSample(byteString);
+  if (sample === '') return 'UTF-8';
+  return resolveLabel(detect(isomorphicEncode(sample))) ?? DEFAULT_CHARSET;
+}
+
+/**
+ * Decodes the whole file before it is parsed, because the trail byte of a Shift_JIS, GBK or Big5
+ * character can equal `]` or `\`.
+ */
+export function decodeFile(bytes: Uint8Array): DecodedFile {
+  const byteString = isomorphicDecode(bytes);
+  const declaredCharset =
+    getBOMEncoding(bytes) ?? resolveLabel(CHARSET_PROPERTY.exec(byteString)?.[1]);
+  const charset = declaredCharset ?? guessCharset(byteString);
+  return {
+    text: new TextDecoder(charset).decode(bytes),
+    guessedCharset: declaredCharset === null && charset !== 'UTF-8' ? charset : null,
+  };
+}
