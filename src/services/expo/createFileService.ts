@@ -33,11 +33,12 @@ function createPickedFile({ name, size, uri }: DocumentPickerAsset): PickedFile 
 }
 
 async function shareSgfFile(fileName: string, text: string): Promise<void> {
+  if (/[/\\]/.test(fileName)) throw new Error(`fileName="${fileName}" contains a path separator`);
+
   // The receiving app can read the file after the share sheet closes, so no path is reused.
   const exportDirectory = new Directory(Paths.cache, 'exports', uuid.v4());
   exportDirectory.create({ intermediates: true });
-  // Unlike `new File()`, createFile rejects path separators in fileName and percent-encodes
-  // square brackets, which Android's URI parser refuses.
+  // `new File()` would leave square brackets unescaped, which Android's URI parser rejects.
   const file = exportDirectory.createFile(fileName, SGF_MIME_TYPE);
   file.write(text);
   await shareAsync(file.uri, { mimeType: SGF_MIME_TYPE });

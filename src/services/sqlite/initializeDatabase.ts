@@ -15,15 +15,14 @@ export async function initializeDatabase(
   }
 
   await database.execAsync('PRAGMA journal_mode = WAL');
+  if (schemaVersion < migrations.length) {
+    await database.withTransactionAsync(async () => {
+      for (const migration of migrations.slice(schemaVersion)) await database.execAsync(migration);
+      await database.execAsync(`PRAGMA user_version = ${migrations.length}`);
+    });
+  }
+  // Enabled last, so that a migration that rebuilds `records` does not cascade into `moves`.
   await database.execAsync('PRAGMA foreign_keys = ON');
-  if (schemaVersion === migrations.length) return;
-
-  await database.withTransactionAsync(async () => {
-    for (const migration of migrations.slice(schemaVersion)) {
-      await database.execAsync(migration);
-    }
-    await database.execAsync(`PRAGMA user_version = ${migrations.length}`);
-  });
 }
 
 async function selectSchemaVersion(database: SqlDatabase): Promise<number> {
