@@ -1,5 +1,7 @@
 import type { Color } from './types';
 
+export const COLORS = ['B', 'W'] as const;
+
 export function getOpponent(color: Color): Color {
   return color === 'B' ? 'W' : 'B';
 }

@@ -59,13 +59,9 @@ export function getColorToPlay(moves: readonly Move[], cursor: number, firstPlay
   return lastMove === undefined ? firstPlayer : getOpponent(lastMove.color);
 }
 
-/** Returns the number of the last play on `point` up to `cursor`, or null when there is none. */
-export function findMoveNumberAt(
-  moves: readonly Move[],
-  cursor: number,
-  point: Point,
-): number | null {
-  for (let moveNumber = cursor; moveNumber >= 1; moveNumber--) {
+/** Returns the number of the last play on `point`, or null when there is none. */
+export function findMoveNumberAt(moves: readonly Move[], point: Point): number | null {
+  for (let moveNumber = moves.length; moveNumber >= 1; moveNumber--) {
     const move = getMove(moves, moveNumber);
     if (move.kind === 'play' && isSamePoint(move, point)) return moveNumber;
   }

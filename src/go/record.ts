@@ -9,7 +9,8 @@ export const KOMI_VALUES = [5.5, 6.5, 7.5] as const;
 export type Komi = (typeof KOMI_VALUES)[number];
 export const DEFAULT_KOMI: Komi = 6.5;
 
-export type RecordStatus = 'in_progress' | 'completed';
+export const RECORD_STATUSES = ['in_progress', 'completed'] as const;
+export type RecordStatus = (typeof RECORD_STATUSES)[number];
 
 export interface MoveSequence {
   readonly setup: readonly Stone[];

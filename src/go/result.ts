@@ -23,8 +23,8 @@ export function parseWin(result: string): Win | null {
   return match && { winner: match[1] === 'B' ? 'B' : 'W', reason: match[2] ?? '' };
 }
 
-export function createMarginResult(winner: Color, margin: number): string {
-  return `${winner}+${margin}`;
+export function createMarginResult(winner: Color | null, margin: number): string {
+  return winner === null ? '0' : `${winner}+${margin}`;
 }
 
 export function createResignationResult(resignedColor: Color): string {

@@ -23,7 +23,7 @@ export interface Score {
   readonly margin: number;
 }
 
-function removeStones(position: BoardPosition, points: readonly Point[]): BoardPosition {
+export function removeStones(position: BoardPosition, points: readonly Point[]): BoardPosition {
   const grid = position.grid.slice();
   for (const point of points) grid[getPointIndex(point)] = EMPTY_CELL;
   return { ...position, grid };
