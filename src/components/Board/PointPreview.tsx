@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StoneIcon } from '../StoneIcon';
+import { BOARD_COLORS } from '../theme';
+import { getLineOffset, GRID_END, GRID_START, STONE_RADIUS } from './geometry';
+import { Magnifier, type MagnifierProps } from './Magnifier';
+import { PointAnchor } from './PointAnchor';
+
+const LINE_WIDTH = 1.5;
+
+/** The crosshair, preview stone and magnifier of a touch in progress. */
+export function PointPreview({
+  isMagnified,
+  ...magnifierProps
+}: MagnifierProps & { isMagnified: boolean }): ReactElement {
+  const { point, color, scale } = magnifierProps;
+  const lineStart = GRID_START * scale;
+  const lineLength = (GRID_END - GRID_START) * scale;
+  const translateX = getLineOffset(point.x) * scale - LINE_WIDTH / 2;
+  const translateY = getLineOffset(point.y) * scale - LINE_WIDTH / 2;
+
+  return (
+    <>
+      <View
+        style={[styles.column, { top: lineStart, height: lineLength, transform: [{ translateX }] }]}
+      />
+      <View
+        style={[styles.row, { left: lineStart, width: lineLength, transform: [{ translateY }] }]}
+      />
+      {color !== null && (
+        <PointAnchor point={point} scale={scale}>
+          <View style={styles.stone}>
+            <StoneIcon color={color} size={STONE_RADIUS * 2 * scale} />
+          </View>
+        </PointAnchor>
+      )}
+      {isMagnified && <Magnifier {...magnifierProps} />}
+    </>
+  );
+}
+
+const LINE_STYLE = { position: 'absolute', backgroundColor: BOARD_COLORS.selection } as const;
+
+const styles = StyleSheet.create({
+  column: { ...LINE_STYLE, left: 0, width: LINE_WIDTH },
+  row: { ...LINE_STYLE, top: 0, height: LINE_WIDTH },
+  stone: { opacity: 0.85 },
+});

@@ -1,0 +1,96 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { ChevronRightIcon, type LucideIcon } from './icons';
+import {
+  createThemedStyles,
+  getSurfaceStyle,
+  ICON_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from './theme';
+import { Touchable } from './Touchable';
+
+/** A card of `CardItem` rows with separators. */
+export function ItemCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {Children.toArray(children).map((item, index) => (
+        <View key={index} style={index > 0 && styles.separator}>
+          {item}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface CardItemProps {
+  icon: LucideIcon;
+  tone: 'accent' | 'primary';
+  title: string;
+  description: string;
+  onPress?: () => void;
+}
+
+export function CardItem({
+  icon: Icon,
+  tone,
+  title,
+  description,
+  onPress,
+}: CardItemProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const content = (
+    <>
+      <View style={[styles.badge, tone === 'accent' && styles.accentBadge]}>
+        <Icon size={ICON_SIZE} color={colors[tone]} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="labelStrong">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {description}
+        </AppText>
+      </View>
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View accessible style={styles.item}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={description}
+      onPress={onPress}
+      style={styles.item}
+      pressedStyle={styles.pressedItem}
+    >
+      {content}
+      <ChevronRightIcon size={ICON_SIZE} color={colors.textMuted} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { ...getSurfaceStyle(colors, RADIUS.card), overflow: 'hidden' },
+  separator: { borderTopWidth: 1, borderTopColor: colors.border },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  pressedItem: { backgroundColor: colors.surfaceMuted },
+  badge: { padding: 10, borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted },
+  accentBadge: { backgroundColor: colors.accentMuted },
+  texts: { flex: 1, gap: 2 },
+}));
