@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ChevronLastIcon, RefreshCwIcon, WrenchIcon } from '../../components/icons';
+import { FILL } from '../../components/Row';
+import { StatusText } from '../../components/StatusText';
+import { SPACING } from '../../components/theme';
+import type { EditorStore } from '../../store/editor/editorStore';
+import { isCursorAtEnd } from '../../store/editor/game';
+import { WRITE_FAILED_MESSAGE } from '../../store/messages/commonMessages';
+import { getEditorStatus, getPreviewStatus } from '../../store/messages/editorMessages';
+import { useEditorStore } from '../../store/StoreProvider';
+import { UndoButton } from './UndoButton';
+
+/** Returns the move whose stone refused the last play. */
+function findOccupyingMoveNumber({ draft, notice }: EditorStore): number | null {
+  if (draft.mode.kind !== 'playing' || notice?.kind !== 'refusal') return null;
+  return notice.refusal.code === 'occupied' ? notice.refusal.moveNumber : null;
+}
+
+function StatusContent(): ReactElement {
+  const state = useEditorStore((editorState) => editorState);
+  const { draft, previewPoint, hasAutosaveFailed, dispatch, retryAutosave } = state;
+  if (previewPoint !== null) {
+    return <StatusText {...getPreviewStatus(draft.mode, previewPoint)} style={styles.preview} />;
+  }
+
+  const status = getEditorStatus(state);
+  const moveNumber = findOccupyingMoveNumber(state);
+  if (moveNumber !== null) {
+    return (
+      <>
+        <StatusText {...status} style={FILL} />
+        <Button
+          label={`Fix move ${moveNumber}`}
+          variant="accentTinted"
+          size="small"
+          icon={WrenchIcon}
+          onPress={() => dispatch({ type: 'startReplacementAt', moveNumber })}
+        />
+      </>
+    );
+  }
+  if (hasAutosaveFailed && !status.isError) {
+    return (
+      <>
+        <StatusText headline={WRITE_FAILED_MESSAGE} isError style={FILL} />
+        <Button
+          label="Retry"
+          variant="link"
+          size="small"
+          icon={RefreshCwIcon}
+          onPress={retryAutosave}
+        />
+        <UndoButton />
+      </>
+    );
+  }
+  return (
+    <>
+      <StatusText {...status} style={FILL} />
+      {!isCursorAtEnd(draft.game) && (
+        <Button
+          label="Go to end"
+          variant="link"
+          size="small"
+          icon={ChevronLastIcon}
+          onPress={() => dispatch({ type: 'seekToEnd' })}
+        />
+      )}
+      <UndoButton />
+    </>
+  );
+}
+
+export const StatusLine = memo(function StatusLine(): ReactElement {
+  return (
+    <View style={styles.line}>
+      <StatusContent />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56 },
+  preview: { flex: 1, textAlign: 'center' },
+});

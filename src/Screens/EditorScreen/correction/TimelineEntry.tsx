@@ -1,0 +1,118 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ControlText } from '../../../components/AppText';
+import { ChevronFirstIcon, FlagIcon } from '../../../components/icons';
+import { StoneIcon } from '../../../components/StoneIcon';
+import {
+  BOARD_COLORS,
+  createThemedStyles,
+  RADIUS,
+  useColors,
+  type ColorToken,
+} from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { getOpponent } from '../../../go/color';
+import { formatMoveTarget } from '../../../go/move';
+import type { Move } from '../../../go/types';
+import { formatMoveAnnouncement } from '../../../store/messages/commonMessages';
+
+const STONE_SIZE = 28;
+/** Indexed by digit count minus one. */
+const NUMBER_FONT_SIZES = [12, 12, 11, 9];
+
+interface EntryStoneProps {
+  /** Null for the position before the first move. */
+  move: Move | null;
+  moveNumber: number;
+}
+
+const EntryStone = memo(function EntryStone({ move, moveNumber }: EntryStoneProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  if (move === null) return <ChevronFirstIcon size={20} color={colors.textMuted} />;
+
+  const color = BOARD_COLORS.stone[getOpponent(move.color)];
+  const fontSize = NUMBER_FONT_SIZES[String(moveNumber).length - 1];
+  return (
+    <>
+      <StoneIcon color={move.color} size={STONE_SIZE} />
+      <View style={styles.stoneLabel}>
+        {move.kind === 'resign' ? (
+          <FlagIcon size={14} color={color} />
+        ) : (
+          <ControlText variant="smallStrong" allowFontScaling={false} style={{ color, fontSize }}>
+            {moveNumber}
+          </ControlText>
+        )}
+      </View>
+    </>
+  );
+});
+
+interface TimelineEntryProps extends EntryStoneProps {
+  width: number;
+  isSelected: boolean;
+  isTruncated: boolean;
+  isIllegal: boolean;
+  isDisabled: boolean;
+  onPress: (moveNumber: number) => void;
+}
+
+function getCaptionColor(isIllegal: boolean, isTruncated: boolean): ColorToken {
+  if (isIllegal) return 'onAccent';
+  return isTruncated ? 'accent' : 'textMuted';
+}
+
+export const TimelineEntry = memo(function TimelineEntry({
+  move,
+  moveNumber,
+  width,
+  isSelected,
+  isTruncated,
+  isIllegal,
+  isDisabled,
+  onPress,
+}: TimelineEntryProps): ReactElement {
+  const styles = useStyles();
+  const label = formatMoveAnnouncement(move ?? undefined, moveNumber);
+  return (
+    <Touchable
+      label={isIllegal ? `${label}, illegal` : label}
+      aria-selected={isSelected}
+      isDisabled={isDisabled}
+      onPress={() => onPress(moveNumber)}
+      style={[styles.entry, { width }, isSelected && styles.selected, isIllegal && styles.illegal]}
+    >
+      <View style={[styles.stone, isTruncated && !isIllegal && styles.truncatedStone]}>
+        <EntryStone move={move} moveNumber={moveNumber} />
+      </View>
+      <ControlText
+        variant="small"
+        color={getCaptionColor(isIllegal, isTruncated)}
+        adjustsFontSizeToFit
+        style={isTruncated && styles.truncatedCaption}
+      >
+        {move === null ? 'Start' : formatMoveTarget(move)}
+      </ControlText>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  entry: {
+    alignItems: 'center',
+    paddingTop: 3,
+    paddingBottom: 2,
+    gap: 1,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.surface },
+  illegal: { backgroundColor: colors.accent },
+  stone: { width: STONE_SIZE, height: STONE_SIZE, alignItems: 'center', justifyContent: 'center' },
+  stoneLabel: { position: 'absolute' },
+  truncatedStone: { opacity: 0.6 },
+  truncatedCaption: { textDecorationLine: 'line-through' },
+}));

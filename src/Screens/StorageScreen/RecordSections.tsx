@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { AppText, MutedSpan } from '../../components/AppText';
+import { CONTENT_COLUMN, SPACING } from '../../components/theme';
+import { useBottomPadding } from '../../components/useBottomPadding';
+import { RECORD_STATUSES } from '../../go/record';
+import type { RecordList } from '../../services/RecordStore';
+import { STATUS_LABELS } from '../../store/messages/recordMessages';
+import { RecordRow, type RecordRowActions } from './RecordRow';
+
+interface RecordSectionsProps extends RecordRowActions {
+  list: RecordList;
+  onEndReached: () => void;
+}
+
+export function RecordSections({
+  list,
+  onEndReached,
+  ...rowActions
+}: RecordSectionsProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const sections = RECORD_STATUSES.map((status) => ({
+    key: status,
+    data: list.summaries.filter((record) => record.status === status),
+  })).filter(({ data }) => data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      contentContainerStyle={[CONTENT_COLUMN, { paddingBottom }]}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={9}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      renderSectionHeader={({ section }) => (
+        <AppText role="heading" variant="controlStrong" style={styles.heading}>
+          {STATUS_LABELS[section.key]}{' '}
+          <MutedSpan variant="control">{list.counts[section.key]}</MutedSpan>
+        </AppText>
+      )}
+      renderItem={({ item, index, section }) => (
+        <RecordRow
+          record={item}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+          {...rowActions}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingLeft: SPACING.xs },
+});
