@@ -1,4 +1,4 @@
-import { getPointAtIndex, getPointIndex, isOnBoard, POINT_COUNT } from './point';
+import { BOARD_SIZE, getPointAtIndex, getPointIndex, isOnBoard, POINT_COUNT } from './point';
 import type { Color } from './types';
 
 /** One cell value per point, in row-major order. */
@@ -43,15 +43,34 @@ export function findConnectedIndexes(grid: Grid, startIndex: number): number[] {
   return [...indexes];
 }
 
-/** Searches the group at `startIndex` breadth first and stops at its first liberty. */
+/** Runs several times a move, where index arithmetic is faster than a neighbour loop. */
+function hasEmptyNeighbor(grid: Grid, index: number): boolean {
+  const x = index % BOARD_SIZE;
+  return (
+    (x > 0 && grid[index - 1] === EMPTY_CELL) ||
+    (x < BOARD_SIZE - 1 && grid[index + 1] === EMPTY_CELL) ||
+    (index >= BOARD_SIZE && grid[index - BOARD_SIZE] === EMPTY_CELL) ||
+    (index < POINT_COUNT - BOARD_SIZE && grid[index + BOARD_SIZE] === EMPTY_CELL)
+  );
+}
+
+/** Scratch space of `hasLiberty`, shared because an allocation costs more than a search. */
+const visitedFlags = new Uint8Array(POINT_COUNT);
+
+/** Searches the group at `startIndex` depth first and stops at its first liberty. */
 export function hasLiberty(grid: Grid, startIndex: number): boolean {
+  if (hasEmptyNeighbor(grid, startIndex)) return true;
+
   const groupCell = grid[startIndex];
-  const queue = [startIndex];
-  for (const index of queue) {
+  const stack = [startIndex];
+  visitedFlags.fill(0);
+  visitedFlags[startIndex] = 1;
+  for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
     for (const neighbor of getNeighbors(index)) {
-      const cell = grid[neighbor];
-      if (cell === EMPTY_CELL) return true;
-      if (cell === groupCell && !queue.includes(neighbor)) queue.push(neighbor);
+      if (grid[neighbor] !== groupCell || visitedFlags[neighbor] === 1) continue;
+      if (hasEmptyNeighbor(grid, neighbor)) return true;
+      visitedFlags[neighbor] = 1;
+      stack.push(neighbor);
     }
   }
   return false;

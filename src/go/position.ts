@@ -58,14 +58,18 @@ function applyPlay(position: BoardPosition, move: PlayMove): BoardPosition {
   const index = getPointIndex(move);
   const opponent = getOpponent(move.color);
   const opponentCell = encodeCell(opponent);
-  const grid = position.grid.slice();
+  const previousGrid = position.grid;
+  const grid = previousGrid.slice();
   grid[index] = encodeCell(move.color);
 
   let captureCount = 0;
   let capturedIndex = 0;
   let isSurrounded = true;
-  for (const neighbor of getNeighbors(index)) {
-    if (position.grid[neighbor] !== opponentCell) {
+  const neighbors = getNeighbors(index);
+  // An indexed loop, because for-of allocates an iterator on an engine without a JIT.
+  for (let offset = 0; offset < neighbors.length; offset++) {
+    const neighbor = neighbors[offset] ?? index;
+    if (previousGrid[neighbor] !== opponentCell) {
       isSurrounded = false;
     } else if (grid[neighbor] === opponentCell && !hasLiberty(grid, neighbor)) {
       captureCount += removeGroup(grid, neighbor);
