@@ -12,17 +12,21 @@ const DEFAULT_CHARSET = 'windows-1252';
 const ASCII_INCOMPATIBLE_CHARSETS = ['UTF-16LE', 'UTF-16BE', 'replacement'];
 const MAX_SAMPLE_BYTE_COUNT = 4096;
 const MIN_SAMPLE_NON_ASCII_BYTE_COUNT = 24;
+const MAX_ASCII_PREFIX_LENGTH = 64;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 const CHARSET_PROPERTY = /\bCA\s*\[([\w\s.:-]{1,40})\]/;
 const NON_ASCII_BYTE = /[\x80-\xff]/g;
 /** A `]` before another `]` or a non-ASCII byte is a trail byte, not the end of the value. */
-const NON_ASCII_VALUE = /\[([^[\]\x80-\xff]*)([\x80-\xff](?:[^\]]|\](?=[\]\x80-\xff])){0,1024})/g;
-const MAX_ASCII_PREFIX_LENGTH = 64;
+const NON_ASCII_VALUE = /\[([^[\]\x80-\xff]*)([\x80-\xff](?:[^\]]|\](?=[\]\x80-\xff])){0,4096})/g;
+/** A non-ASCII character directly before a move node, where a value's `]` should be. */
+const UNCLOSED_VALUE_END = /[^\s\0-\x7f](?:\\\])?(?=[\s()]*;[BW]\[[a-t]{0,2}\])/g;
 
 export interface DecodedFile {
   readonly text: string;
   /** The charset when it is a guess other than UTF-8, otherwise null. */
   readonly guessedCharset: string | null;
+  readonly hasUnreadableText: boolean;
 }
 
 /** Returns the charset that `label` names, or null when it cannot apply to ASCII markup. */
@@ -50,6 +54,11 @@ function guessCharset(byteString: string): string {
   return resolveLabel(detect(isomorphicEncode(sample))) ?? DEFAULT_CHARSET;
 }
 
+/** The wrong charset can consume or escape a closing `]`, which would hide the next move. */
+function restoreClosingBrackets(text: string): string {
+  return text.replace(UNCLOSED_VALUE_END, `${REPLACEMENT_CHARACTER}]`);
+}
+
 /**
  * Decodes the whole file before it is parsed, because the trail byte of a Shift_JIS, GBK or Big5
  * character can equal `]` or `\`.
@@ -59,8 +68,13 @@ export function decodeFile(bytes: Uint8Array): DecodedFile {
   const declaredCharset =
     getBOMEncoding(bytes) ?? resolveLabel(CHARSET_PROPERTY.exec(byteString)?.[1]);
   const charset = declaredCharset ?? guessCharset(byteString);
+  const decoder = new TextDecoder(charset);
+  const decodedText = decoder.decode(bytes);
+  const isValidUtf8 = decoder.encoding === 'utf-8' && !decodedText.includes(REPLACEMENT_CHARACTER);
+  const text = isValidUtf8 ? decodedText : restoreClosingBrackets(decodedText);
   return {
-    text: new TextDecoder(charset).decode(bytes),
+    text,
+    hasUnreadableText: text.includes(REPLACEMENT_CHARACTER),
     guessedCharset: declaredCharset === null && charset !== 'UTF-8' ? charset : null,
   };
 }

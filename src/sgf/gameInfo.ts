@@ -35,7 +35,7 @@ export function readGameInfo(mainLine: readonly SgfNode[]): GameInfo {
   const gameInfo: GameInfo = {};
   for (const node of mainLine) {
     for (const { identifier, value } of node) {
-      if (!isGameInfoIdentifier(identifier) || identifier in gameInfo || value === '') continue;
+      if (!isGameInfoIdentifier(identifier) || identifier in gameInfo || !value.trim()) continue;
       const text = parseSimpleText(value);
       if (text !== '') gameInfo[identifier] = text;
     }

@@ -103,6 +103,7 @@ function parseGameTree(text: string, startIndex: number): GameTree | null {
         return { mainLine, variationCount, hasUnmatchedBracket, endIndex: index + 1 };
       }
       // More nodes follow, so this parenthesis does not close the tree.
+      hasUnmatchedBracket ||= text.slice(index, nextStartIndex).includes(']');
       index = nextStartIndex - 1;
     }
   }

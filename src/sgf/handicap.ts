@@ -1,3 +1,4 @@
+import { getPointIndex } from '../go/point';
 import type { Point, Stone } from '../go/types';
 
 const CORNERS = [
@@ -25,7 +26,9 @@ const HANDICAP_POINTS = new Map<number, Point[]>([
   [9, [...CORNERS, ...SIDES, CENTER]],
 ]);
 
-/** Returns the fixed handicap stones, or none when `stoneCount` is not an integer from 2 to 9. */
+/** Returns the fixed handicap in row-major order; no stones unless `stoneCount` is 2 to 9. */
 export function createHandicapStones(stoneCount: number): Stone[] {
-  return (HANDICAP_POINTS.get(stoneCount) ?? []).map((point) => ({ color: 'B', ...point }));
+  return (HANDICAP_POINTS.get(stoneCount) ?? [])
+    .map((point): Stone => ({ color: 'B', ...point }))
+    .sort((first, second) => getPointIndex(first) - getPointIndex(second));
 }

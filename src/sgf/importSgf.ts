@@ -23,7 +23,6 @@ import { truncateText } from './text';
 
 const DEFAULT_NAME = 'Imported game';
 const SUPPORTED_BOARD_SIZE = /^19(?:\s*:\s*19)?$/;
-const REPLACEMENT_CHARACTER = '\ufffd';
 
 interface ImportedRecord {
   readonly record: RecordContent;
@@ -38,14 +37,12 @@ function findGameTypeError({ GM = '1', SZ = '19' }: GameInfo): ImportError | nul
 }
 
 function listFileWarnings(
-  { text, guessedCharset }: DecodedFile,
+  { guessedCharset, hasUnreadableText }: DecodedFile,
   { firstTree: { variationCount, hasUnmatchedBracket }, treeCount }: SgfCollection,
 ): ImportWarning[] {
   const warnings: ImportWarning[] = [];
   if (guessedCharset !== null) warnings.push({ code: 'charsetGuessed', charset: guessedCharset });
-  if (hasUnmatchedBracket || text.includes(REPLACEMENT_CHARACTER)) {
-    warnings.push({ code: 'unreadableText' });
-  }
+  if (hasUnreadableText || hasUnmatchedBracket) warnings.push({ code: 'unreadableText' });
   if (treeCount > 1) warnings.push({ code: 'gamesSkipped', gameCount: treeCount - 1 });
   if (variationCount > 0) warnings.push({ code: 'variationsSkipped', variationCount });
   return warnings;

@@ -25,7 +25,7 @@ const PASS_VALUES = ['', 'tt'];
 export interface SgfComment {
   /** The number of the last move at the comment's node; 0 before the first move. */
   readonly moveNumber: number;
-  /** The property value, with its escapes. */
+  /** The C and GC values of the node, one a line, with their escapes. */
   readonly value: string;
 }
 
@@ -76,7 +76,7 @@ export function readMainLine(mainLine: readonly SgfNode[]): Result<MainLineConte
     hasSetupAfterMove = moves.length > 0 && node.some(isSetupProperty);
     if (hasSetupAfterMove) break;
 
-    const commentValues: string[] = [];
+    let commentValue = '';
     for (const property of node) {
       const { identifier, value } = property;
       if (identifier === 'B' || identifier === 'W') {
@@ -86,7 +86,7 @@ export function readMainLine(mainLine: readonly SgfNode[]): Result<MainLineConte
         if (move === null) return createFailure({ code: 'invalidMovePoint', moveNumber });
         moves.push(move);
       } else if ((identifier === 'C' || identifier === 'GC') && value !== '') {
-        commentValues.push(value);
+        commentValue = commentValue === '' ? value : `${commentValue}\n${value}`;
       } else if (identifier === 'PL') {
         declaredPlayer = PLAYER_COLORS.get(value.trim().toUpperCase());
       } else if (isSetupProperty(property) && !applySetupProperty(setupPosition.grid, property)) {
@@ -94,7 +94,7 @@ export function readMainLine(mainLine: readonly SgfNode[]): Result<MainLineConte
       }
     }
     // A comment can precede the move of its node, so it is numbered after the whole node is read.
-    for (const value of commentValues) comments.push({ moveNumber: moves.length, value });
+    if (commentValue !== '') comments.push({ moveNumber: moves.length, value: commentValue });
   }
 
   const setup = listStones(setupPosition);
