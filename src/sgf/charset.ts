@@ -20,7 +20,7 @@ const NON_ASCII_BYTE = /[\x80-\xff]/g;
 /** A `]` before another `]` or a non-ASCII byte is a trail byte, not the end of the value. */
 const NON_ASCII_VALUE = /\[([^[\]\x80-\xff]*)([\x80-\xff](?:[^\]]|\](?=[\]\x80-\xff])){0,4096})/g;
 /** A non-ASCII character directly before a move node, where a value's `]` should be. */
-const UNCLOSED_VALUE_END = /[^\s\0-\x7f](?:\\\])?(?=[\s()]*;[BW]\[[a-t]{0,2}\])/g;
+const UNCLOSED_VALUE_END = /([^\s\0-\x7f])(?:\\\])?(?=[\s()]*;[BW]\[[a-t]{0,2}\])/g;
 
 export interface DecodedFile {
   readonly text: string;
@@ -56,7 +56,7 @@ function guessCharset(byteString: string): string {
 
 /** The wrong charset can consume or escape a closing `]`, which would hide the next move. */
 function restoreClosingBrackets(text: string): string {
-  return text.replace(UNCLOSED_VALUE_END, `${REPLACEMENT_CHARACTER}]`);
+  return text.replace(UNCLOSED_VALUE_END, `$1${REPLACEMENT_CHARACTER}]`);
 }
 
 /**

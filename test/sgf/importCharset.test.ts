@@ -81,4 +81,10 @@ describe('importSgf charset', () => {
       warnings: [{ code: 'unreadableText' }],
     });
   });
+
+  it('does not split a surrogate pair when it restores a closing bracket', () => {
+    const { record } = importEncodedText('(;CA[gb18030]GN[🙂;B[pd])', 'gb18030');
+
+    expect(record.name).toBe('🙂\ufffd');
+  });
 });
