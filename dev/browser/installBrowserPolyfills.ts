@@ -2,10 +2,11 @@ import { BackHandler, TextInput } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
-/** A phone selects no text on a drag, and draws no focus ring inside a text field. */
+/** As on a phone: no selection on a drag, no focus ring or scroll bar, and text areas that grow. */
 const PHONE_STYLES = `
   body { user-select: none; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; }
 `;
 
@@ -23,11 +24,24 @@ function installBackHandler(): void {
   });
 }
 
+/** BottomSheetTextInput asks for the focused input, and for the node handle of each input. */
+function installTextInputHandles(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode() {
+        return this;
+      },
+    });
+  }
+}
+
 /** Adds the parts of React Native that react-native-web lacks. */
 export function installBrowserPolyfills(): void {
   installBackHandler();
-  // BottomSheetTextInput calls this on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  installTextInputHandles();
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }),
   );

@@ -14,7 +14,7 @@ import {
 } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const LARGE_ICON_SIZE = 24;
+const ICON_SIZES = { regular: ICON_SIZE, small: 18, unlabelled: 24 };
 
 interface ButtonColors {
   content: ColorToken;
@@ -46,7 +46,7 @@ export function Button({
   size = 'regular',
   icon: Icon,
   isLabelHidden = false,
-  iconSize = isLabelHidden ? LARGE_ICON_SIZE : ICON_SIZE,
+  iconSize = ICON_SIZES[isLabelHidden ? 'unlabelled' : size],
   children,
   style,
   ...touchableProps

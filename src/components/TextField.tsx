@@ -62,7 +62,11 @@ export function TextField({
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, multiline ? styles.multilineInput : styles.singleLineInput]}
+          style={[
+            styles.input,
+            multiline ? styles.multilineInput : styles.singleLineInput,
+            isInSheet && styles.sheetInput,
+          ]}
           {...inputProps}
         />
       </View>
@@ -94,8 +98,9 @@ const useStyles = createThemedStyles((colors) => ({
   multilineInput: {
     paddingTop: 2,
     minHeight: 76,
-    maxHeight: 144,
+    maxHeight: 210,
     lineHeight: 22,
     textAlignVertical: 'top',
   },
+  sheetInput: { maxHeight: 112 },
 }));

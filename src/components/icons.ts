@@ -16,7 +16,7 @@ export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EraserIcon } from 'lucide-react-native/icons/eraser';
 export { default as FlagIcon } from 'lucide-react-native/icons/flag';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
-export { default as LibraryIcon } from 'lucide-react-native/icons/library';
+export { default as LibraryIcon } from 'lucide-react-native/icons/library-big';
 export { default as ListPlusIcon } from 'lucide-react-native/icons/list-plus';
 export { default as MoveIcon } from 'lucide-react-native/icons/move';
 export { default as PencilLineIcon } from 'lucide-react-native/icons/pencil-line';

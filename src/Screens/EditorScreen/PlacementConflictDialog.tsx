@@ -20,7 +20,7 @@ export function PlacementConflictDialog(): ReactElement {
   return (
     <ConfirmDialog
       isOpen={notice !== null}
-      title="This would rewrite the game"
+      title="This rewrites the game"
       message={notice === null ? '' : `${formatPlacementConflict(notice.conflict)}\n\n${PROPOSAL}`}
       confirmLabel="Continue as new setup"
       onConfirm={handleConfirm}

@@ -35,7 +35,7 @@ export function RecordTools(): ReactElement {
       <ToolButton label="Export" icon={ShareIcon} onPress={exportRecord} />
       <ConfirmDialog
         isOpen={isDialogOpen}
-        title="Replace the game in the editor?"
+        title="Replace unsaved game?"
         message="The editor has unsaved changes. They will be lost if you open this record there."
         confirmLabel="Replace"
         isDestructive

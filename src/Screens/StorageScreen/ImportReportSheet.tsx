@@ -21,6 +21,7 @@ export function ImportReportSheet(): ReactElement {
           <SheetHeader
             title={`Imported ${report.importedCount} of ${formatCount(report.fileCount, 'file')}`}
             description="Your original files are unchanged."
+            onClose={dismissReport}
           />
           <ItemCard>
             {report.entries.map(({ fileName, outcome }, index) => (

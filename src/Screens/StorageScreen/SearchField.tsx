@@ -52,6 +52,7 @@ export function SearchField(): ReactElement | null {
           variant="link"
           size="small"
           icon={XIcon}
+          iconSize={ICON_SIZE}
           isLabelHidden
           onPress={() => searchRecords('')}
         />

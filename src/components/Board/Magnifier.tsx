@@ -6,7 +6,7 @@ import { formatPoint } from '../../go/point';
 import type { Color, Point, Stone } from '../../go/types';
 import { ControlText } from '../AppText';
 import { StoneIcon } from '../StoneIcon';
-import { BOARD_COLORS, RADIUS, SPACING } from '../theme';
+import { BOARD_COLORS, RADIUS, SPACING, useColors } from '../theme';
 import {
   CELL_SIZE,
   getLineOffset,
@@ -30,6 +30,7 @@ export interface MagnifierProps {
 }
 
 export function Magnifier({ point, stones, color, scale }: MagnifierProps): ReactElement {
+  const colors = useColors();
   const center = getMagnifierCenter(point);
   const diameter = MAGNIFIER_RADIUS * 2 * scale;
   const transform = [
@@ -48,7 +49,7 @@ export function Magnifier({ point, stones, color, scale }: MagnifierProps): Reac
 
   return (
     <View style={[styles.magnifier, { width: diameter, height: diameter, transform }]}>
-      <View style={styles.lens}>
+      <View style={[styles.lens, { backgroundColor: colors.background }]}>
         <Svg width={diameter} height={diameter} viewBox={viewBox} style={StyleSheet.absoluteFill}>
           <BoardSurface />
           <Stones stones={visibleStones} />

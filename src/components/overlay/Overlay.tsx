@@ -89,6 +89,14 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
   const [content, setContent] = useState<ReactNode>(null);
   if (isOpen && content !== children) setContent(children);
 
+  // Each opening mounts new content, even while the previous content is still closing.
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [layerKey, setLayerKey] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setLayerKey(layerKey + 1);
+  }
+
   const isClosing = !isOpen && content !== null;
   useEffect(() => {
     if (!isClosing) return undefined;
@@ -98,7 +106,7 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
 
   if (content === null) return null;
   return (
-    <Portal>
+    <Portal key={layerKey}>
       <OverlayLayer isOpen={isOpen} onClose={onClose}>
         {content}
       </OverlayLayer>

@@ -7,6 +7,8 @@ import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { XIcon } from '../icons';
 import {
   ANIMATION_DURATION_MS,
   createThemedStyles,
@@ -43,8 +45,7 @@ function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
-    if (isOpen) sheetRef.current?.expand();
-    else sheetRef.current?.close();
+    if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
   return (
@@ -85,9 +86,16 @@ interface SheetHeaderProps {
   title: string;
   description?: string;
   image?: ReactNode;
+  /** Adds a close button, for a sheet whose own button may be far down. */
+  onClose?: () => void;
 }
 
-export function SheetHeader({ title, description, image }: SheetHeaderProps): ReactElement {
+export function SheetHeader({
+  title,
+  description,
+  image,
+  onClose,
+}: SheetHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -102,6 +110,16 @@ export function SheetHeader({ title, description, image }: SheetHeaderProps): Re
           </AppText>
         )}
       </View>
+      {onClose && (
+        <Button
+          label="Dismiss"
+          variant="link"
+          size="small"
+          icon={XIcon}
+          isLabelHidden
+          onPress={onClose}
+        />
+      )}
     </View>
   );
 }

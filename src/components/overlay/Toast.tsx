@@ -1,19 +1,21 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../AppText';
+import { ControlText } from '../AppText';
 import { CircleAlertIcon, CircleCheckIcon } from '../icons';
 import {
   BUTTON_HEIGHT,
   CONTENT_COLUMN,
   createThemedStyles,
   ICON_SIZE,
+  MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
   useColors,
 } from '../theme';
-import { useBottomPadding } from '../useBottomPadding';
+import { useBoardLayout } from '../useBoardLayout';
 import { useFade } from '../useFade';
 
 const SUCCESS_DURATION_MS = 2200;
@@ -25,10 +27,12 @@ interface ToastProps {
   onTimeout: () => void;
 }
 
+/** Appears just below the header, where it covers neither a control nor the editor's board. */
 export function Toast({ message, onTimeout }: ToastProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const bottom = useBottomPadding();
+  const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE;
+  const { isCompact } = useBoardLayout();
   const fadeStyle = useFade(true);
   const Icon = message.isError ? CircleAlertIcon : CircleCheckIcon;
 
@@ -39,12 +43,12 @@ export function Toast({ message, onTimeout }: ToastProps): ReactElement {
   }, [message, onTimeout]);
 
   return (
-    <Animated.View style={[styles.container, { bottom }, fadeStyle]}>
-      <View style={styles.toast}>
+    <Animated.View style={[styles.container, { top }, fadeStyle]}>
+      <View style={[styles.toast, isCompact && styles.compactToast]}>
         <Icon size={ICON_SIZE} color={colors.background} />
-        <AppText variant="labelStrong" color="background" style={styles.text}>
+        <ControlText variant="labelStrong" color="background" style={styles.text}>
           {message.text}
-        </AppText>
+        </ControlText>
       </View>
     </Animated.View>
   );
@@ -55,13 +59,13 @@ const useStyles = createThemedStyles((colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: BUTTON_HEIGHT,
+    marginTop: 6,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.button,
+    borderRadius: RADIUS.control,
     backgroundColor: colors.text,
-    boxShadow: '0 6px 20px #00000040',
   },
+  compactToast: { minHeight: 32, marginTop: 2 },
   text: { flex: 1 },
 }));

@@ -17,5 +17,5 @@ export function formatRelativeDate(date: Date, now: Date): string {
 }
 
 export function formatDefaultName(now: Date): string {
-  return `Game ${formatDate(now)}, ${TIME_FORMAT.format(now)}`;
+  return `Game ${DAY_FORMAT.format(now)} ${TIME_FORMAT.format(now)}`;
 }

@@ -33,10 +33,11 @@ export const DRAFT_LOAD_MESSAGES: Record<DraftLoadError, { title: string; descri
   },
 };
 
-/** Returns `87 moves · komi 6.5 · in progress`, with the result in place of the status. */
+/** Returns `87 moves · komi 6.5 · in progress`, or the result on a second line. */
 export function formatSavedGame({ moves, komi, result, status }: SavedGame): string {
-  const outcome = result === null ? STATUS_LABELS[status].toLowerCase() : formatResult(result);
-  return `${formatCount(countMoves(moves), 'move')} · komi ${komi} · ${outcome}`;
+  const summary = `${formatCount(countMoves(moves), 'move')} · komi ${komi}`;
+  if (result !== null) return `${summary}\n${formatResult(result)}`;
+  return `${summary} · ${STATUS_LABELS[status].toLowerCase()}`;
 }
 
 /** Says what Overwrite does to the source record, or returns null without one. */

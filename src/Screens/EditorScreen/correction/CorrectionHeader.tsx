@@ -15,12 +15,16 @@ import { getPreviewStatus } from '../../../store/messages/editorMessages';
 import { useEditorDispatch, useEditorStore } from '../../../store/StoreProvider';
 import { MoveEditSheet } from './MoveEditSheet';
 
+/** A longer detail takes the headline's line too, so that the panel fits a short phone. */
+const MAX_DETAIL_LENGTH_WITH_HEADLINE = 70;
+
 interface HeaderButtonProps {
   mode: CorrectionMode;
+  isCompact: boolean;
   onOpenSheet: () => void;
 }
 
-function HeaderButton({ mode, onOpenSheet }: HeaderButtonProps): ReactElement | null {
+function HeaderButton({ mode, isCompact, onOpenSheet }: HeaderButtonProps): ReactElement | null {
   const dispatch = useEditorDispatch();
   if (mode.pointRequest !== null) {
     return (
@@ -32,48 +36,50 @@ function HeaderButton({ mode, onOpenSheet }: HeaderButtonProps): ReactElement | 
       />
     );
   }
-  if (canReplaceMove(mode)) {
-    return (
-      <Button
-        label={`Fix move ${mode.cursor}`}
-        size="small"
-        icon={WrenchIcon}
-        onPress={onOpenSheet}
-      />
-    );
-  }
-  if (canInsertMovePair(mode)) {
-    return <Button label="Fix the start" size="small" icon={WrenchIcon} onPress={onOpenSheet} />;
-  }
-  return null;
+  if (!canReplaceMove(mode) && !canInsertMovePair(mode)) return null;
+  return (
+    <Button
+      label={mode.cursor === 0 ? 'Fix the start' : `Fix move ${mode.cursor}`}
+      size="small"
+      icon={isCompact ? undefined : WrenchIcon}
+      onPress={onOpenSheet}
+    />
+  );
 }
 
 interface CorrectionHeaderProps {
   game: EditorGame;
   mode: CorrectionMode;
+  isCompact: boolean;
 }
 
-export function CorrectionHeader({ game, mode }: CorrectionHeaderProps): ReactElement {
+export function CorrectionHeader({ game, mode, isCompact }: CorrectionHeaderProps): ReactElement {
   const notice = useEditorStore((state) => state.notice);
   const previewPoint = useEditorStore((state) => state.previewPoint);
   const hasAutosaveFailed = useEditorStore((state) => state.hasAutosaveFailed);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { headline, detail, isError } =
-    previewPoint === null
-      ? getCorrectionStatus(game, mode, notice)
-      : getPreviewStatus(mode, previewPoint);
+  const {
+    headline,
+    detail = '',
+    isError,
+  } = previewPoint === null
+    ? getCorrectionStatus(game, mode, notice)
+    : getPreviewStatus(mode, previewPoint);
+  const showsWriteFailure = hasAutosaveFailed && mode.pointRequest === null;
 
   return (
     <View style={styles.header}>
       <View style={FILL}>
-        <AppText variant="labelStrong" color="accent">
-          {hasAutosaveFailed && mode.pointRequest === null ? WRITE_FAILED_MESSAGE : headline}
-        </AppText>
+        {(showsWriteFailure || detail.length <= MAX_DETAIL_LENGTH_WITH_HEADLINE) && (
+          <AppText variant="labelStrong" color="accent">
+            {showsWriteFailure ? WRITE_FAILED_MESSAGE : headline}
+          </AppText>
+        )}
         <AppText variant="caption" color={isError ? 'text' : 'textMuted'}>
           {detail}
         </AppText>
       </View>
-      <HeaderButton mode={mode} onOpenSheet={() => setIsSheetOpen(true)} />
+      <HeaderButton mode={mode} isCompact={isCompact} onOpenSheet={() => setIsSheetOpen(true)} />
       <MoveEditSheet mode={mode} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );

@@ -25,7 +25,7 @@ export function CorrectionPanel({ mode, isCompact }: CorrectionPanelProps): Reac
 
   return (
     <>
-      <CorrectionHeader game={game} mode={mode} />
+      <CorrectionHeader game={game} mode={mode} isCompact={isCompact} />
       <View style={isCompact ? styles.compactRows : styles.rows}>
         <Timeline
           moves={pendingMoves}

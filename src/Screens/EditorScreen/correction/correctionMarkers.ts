@@ -38,6 +38,16 @@ function createOutlineMarkers({
   return createNumberMarkers(pendingMoves, cursor, cursor, 'dashed');
 }
 
+/** Rings the stones that the last edit placed, however early in the game they are. */
+function createEditMarkers(
+  playedMoves: readonly Move[],
+  { lastEdit, pointRequest }: CorrectionMode,
+): NumberMarker[] {
+  if (lastEdit === null || lastEdit.kind === 'remove' || pointRequest !== null) return [];
+  const lastNumber = lastEdit.moveNumber + (lastEdit.kind === 'insert' ? 1 : 0);
+  return createNumberMarkers(playedMoves, lastEdit.moveNumber, lastNumber, 'ringed');
+}
+
 export function buildCorrectionMarkers(game: EditorGame, mode: CorrectionMode): NumberMarker[] {
   const { position, playedMoves } = getBoardView(game, mode);
   const lastNumber = playedMoves.length;
@@ -59,6 +69,7 @@ export function buildCorrectionMarkers(game: EditorGame, mode: CorrectionMode): 
       lastNumber,
       mode.pointRequest ? 'plain' : 'ringed',
     ),
+    ...createEditMarkers(playedMoves, mode),
   ].filter((marker) => getStone(position, marker) === marker.color);
   const outlineMarkers = createOutlineMarkers(mode).filter(
     (marker) => getStone(position, marker) === null,
