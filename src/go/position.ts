@@ -8,21 +8,24 @@ import {
   hasLiberty,
   type Grid,
 } from './grid';
+import { createPlay, isSameMove } from './move';
 import { getPointAtIndex, getPointIndex, POINT_COUNT } from './point';
-import type { Color, Move, PlayMove, Point, Stone } from './types';
+import type { Color, IllegalMoveReason, Move, PlayMove, Point, Stone } from './types';
 
 export interface BoardPosition {
   readonly grid: Grid;
   readonly capturesByBlack: number;
   readonly capturesByWhite: number;
-  /** The stone that would retake a ko if it were the next move. The other colour may play there. */
-  readonly koRetake: Stone | null;
+  /** The play that would retake a ko at once. The other colour may play on its point. */
+  readonly koRetake: PlayMove | null;
+  /** Why the move that led to this position was illegal, or null. */
+  readonly illegalReason: IllegalMoveReason | null;
 }
 
 export function createPosition(setup: readonly Stone[]): BoardPosition {
   const grid = new Uint8Array(POINT_COUNT);
   for (const stone of setup) grid[getPointIndex(stone)] = encodeCell(stone.color);
-  return { grid, capturesByBlack: 0, capturesByWhite: 0, koRetake: null };
+  return { grid, capturesByBlack: 0, capturesByWhite: 0, koRetake: null, illegalReason: null };
 }
 
 export function getStone(position: BoardPosition, point: Point): Color | null {
@@ -54,12 +57,27 @@ function removeGroup(grid: Grid, index: number): number {
   return group.length;
 }
 
-function applyPlay(position: BoardPosition, move: PlayMove): BoardPosition {
+/** Like `applyMove`, but reuses the grid of `position`, which is invalid afterwards. */
+export function applyMoveInPlace(position: BoardPosition, move: Move): BoardPosition {
+  return applyMoveToGrid(position, move, position.grid);
+}
+
+/**
+ * Returns the position after `move`, even when it is illegal. As SGF defines, a play replaces any
+ * stone on its point, and a suicide removes its own group.
+ */
+export function applyMove(position: BoardPosition, move: Move): BoardPosition {
+  return applyMoveToGrid(position, move, position.grid.slice());
+}
+
+/** Mutates `grid`, which must hold the stones of `position`. */
+function applyMoveToGrid(position: BoardPosition, move: Move, grid: Grid): BoardPosition {
+  if (move.kind !== 'play') return { ...position, grid, koRetake: null, illegalReason: null };
+
   const index = getPointIndex(move);
   const opponent = getOpponent(move.color);
   const opponentCell = encodeCell(opponent);
-  const previousGrid = position.grid;
-  const grid = previousGrid.slice();
+  const wasOccupied = grid[index] !== EMPTY_CELL;
   grid[index] = encodeCell(move.color);
 
   let captureCount = 0;
@@ -69,9 +87,9 @@ function applyPlay(position: BoardPosition, move: PlayMove): BoardPosition {
   // An indexed loop, because for-of allocates an iterator on an engine without a JIT.
   for (let offset = 0; offset < neighbors.length; offset++) {
     const neighbor = neighbors[offset] ?? index;
-    if (previousGrid[neighbor] !== opponentCell) {
+    if (grid[neighbor] !== opponentCell) {
       isSurrounded = false;
-    } else if (grid[neighbor] === opponentCell && !hasLiberty(grid, neighbor)) {
+    } else if (!hasLiberty(grid, neighbor)) {
       captureCount += removeGroup(grid, neighbor);
       capturedIndex = neighbor;
     }
@@ -79,20 +97,19 @@ function applyPlay(position: BoardPosition, move: PlayMove): BoardPosition {
   const suicideCount = hasLiberty(grid, index) ? 0 : removeGroup(grid, index);
   const isKoCapture = isSurrounded && captureCount === 1;
 
+  let illegalReason: IllegalMoveReason | null = null;
+  if (wasOccupied) illegalReason = 'occupied';
+  else if (suicideCount > 0) illegalReason = 'suicide';
+  else if (isKoCapture && position.koRetake && isSameMove(position.koRetake, move))
+    illegalReason = 'ko';
+
   return {
     grid,
     capturesByBlack: position.capturesByBlack + (move.color === 'B' ? captureCount : suicideCount),
     capturesByWhite: position.capturesByWhite + (move.color === 'W' ? captureCount : suicideCount),
-    koRetake: isKoCapture ? { color: opponent, ...getPointAtIndex(capturedIndex) } : null,
+    koRetake: isKoCapture ? createPlay(opponent, getPointAtIndex(capturedIndex)) : null,
+    illegalReason,
   };
-}
-
-/**
- * Returns the position after `move` without checking legality. As SGF defines, a play replaces
- * any stone on its point, and a suicide removes its own group.
- */
-export function applyMove(position: BoardPosition, move: Move): BoardPosition {
-  return move.kind === 'play' ? applyPlay(position, move) : { ...position, koRetake: null };
 }
 
 /** Returns one position per cursor value; index 0 is the setup position. */
@@ -115,5 +132,5 @@ export function getPositionAt(positions: readonly BoardPosition[], cursor: numbe
 }
 
 export function buildFinalPosition(setup: readonly Stone[], moves: readonly Move[]): BoardPosition {
-  return moves.reduce(applyMove, createPosition(setup));
+  return moves.reduce(applyMoveInPlace, createPosition(setup));
 }

@@ -23,3 +23,5 @@ export interface NonPlayMove {
 
 /** A resign move can only be the last element of a move list, and has no move number. */
 export type Move = PlayMove | NonPlayMove;
+
+export type IllegalMoveReason = 'occupied' | 'suicide' | 'ko';

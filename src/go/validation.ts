@@ -1,10 +1,7 @@
 import { isSameMove } from './move';
-import { isSamePoint } from './point';
-import { applyMove, createPosition, getStone, type BoardPosition } from './position';
+import { applyMove, applyMoveInPlace, createPosition, type BoardPosition } from './position';
 import type { MoveSequence } from './record';
-import type { Move, Stone } from './types';
-
-export type IllegalMoveReason = 'occupied' | 'suicide' | 'ko';
+import type { IllegalMoveReason, Move, Stone } from './types';
 
 export interface IllegalMove {
   readonly moveNumber: number;
@@ -12,29 +9,17 @@ export interface IllegalMove {
 }
 
 /** Returns why `move` is illegal in `position`, or null when it is legal. */
-export function getIllegalReason(
-  position: BoardPosition,
-  move: Move,
-  nextPosition: BoardPosition = applyMove(position, move),
-): IllegalMoveReason | null {
-  if (move.kind !== 'play') return null;
-  if (getStone(position, move) !== null) return 'occupied';
-  if (getStone(nextPosition, move) === null) return 'suicide';
-
-  const { koRetake } = position;
-  const isRetake = koRetake?.color === move.color && isSamePoint(koRetake, move);
-  // A retake that also captures a setup group without liberties does not repeat the position.
-  return isRetake && nextPosition.koRetake !== null ? 'ko' : null;
+export function getIllegalReason(position: BoardPosition, move: Move): IllegalMoveReason | null {
+  return applyMove(position, move).illegalReason;
 }
 
 export function findIllegalMoves(setup: readonly Stone[], moves: readonly Move[]): IllegalMove[] {
   const illegalMoves: IllegalMove[] = [];
   let position = createPosition(setup);
   moves.forEach((move, index) => {
-    const nextPosition = applyMove(position, move);
-    const reason = getIllegalReason(position, move, nextPosition);
+    position = applyMoveInPlace(position, move);
+    const reason = position.illegalReason;
     if (reason !== null) illegalMoves.push({ moveNumber: index + 1, reason });
-    position = nextPosition;
   });
   return illegalMoves;
 }

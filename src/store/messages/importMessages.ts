@@ -1,5 +1,5 @@
 import { MAX_MOVE_COUNT, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../go/record';
-import type { IllegalMoveReason } from '../../go/validation';
+import type { IllegalMoveReason } from '../../go/types';
 import { MAX_FILE_BYTE_COUNT, type ImportError, type ImportWarning } from '../../sgf/importIssues';
 import { formatChangeNote } from '../../sgf/notes';
 

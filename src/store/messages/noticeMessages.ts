@@ -1,6 +1,6 @@
 import type { PlacementConflict } from '../../go/placement';
 import { formatPoint } from '../../go/point';
-import type { IllegalMoveReason } from '../../go/validation';
+import type { IllegalMoveReason } from '../../go/types';
 import type { Refusal } from '../editor/notice';
 
 const ILLEGAL_MOVE_PREDICATES: Record<IllegalMoveReason, string> = {
