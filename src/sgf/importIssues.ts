@@ -1,5 +1,5 @@
 import type { Komi } from '../go/record';
-import type { IllegalMoveReason } from '../go/validation';
+import type { IllegalMoveReason } from '../go/types';
 
 export const MAX_FILE_BYTE_COUNT = 1024 * 1024;
 

@@ -4,7 +4,7 @@ import { delimiter, join } from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = directories.flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => join(directory, name)),
   );

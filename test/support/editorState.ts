@@ -1,5 +1,6 @@
 import { createDraft } from '../../src/store/editor/draft';
 import { createEditorState, reduceEditor } from '../../src/store/editor/editorReducer';
+import { createEditorStore } from '../../src/store/editor/editorStore';
 import { createGame, setMoves } from '../../src/store/editor/game';
 import { parsePoint } from './notation';
 
@@ -22,4 +23,15 @@ export function applyActions(state, ...actions) {
 
 export function createPressAction(coordinate) {
   return { type: 'pressPoint', point: parsePoint(coordinate) };
+}
+
+export async function loadEditorStore(services) {
+  const store = createEditorStore(services);
+  await store.getState().loadDraft();
+  return store;
+}
+
+/** Resolves after every promise chain that needs no timer, such as a write to the test database. */
+export function flushPromises() {
+  return new Promise(setImmediate);
 }

@@ -3,6 +3,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type ReactElement,
@@ -86,15 +87,16 @@ function OverlayLayer({ isOpen, onClose, children }: OverlayProps): ReactElement
 
 /** A modal layer over the whole app. While it closes, it displays the last children it had open. */
 export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactElement | null {
+  const overlayId = useId();
   const [content, setContent] = useState<ReactNode>(null);
   if (isOpen && content !== children) setContent(children);
 
   // Each opening mounts new content, even while the previous content is still closing.
   const [wasOpen, setWasOpen] = useState(isOpen);
-  const [layerKey, setLayerKey] = useState(0);
+  const [openingCount, setOpeningCount] = useState(0);
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
-    if (isOpen) setLayerKey(layerKey + 1);
+    if (isOpen) setOpeningCount(openingCount + 1);
   }
 
   const isClosing = !isOpen && content !== null;
@@ -106,8 +108,8 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
 
   if (content === null) return null;
   return (
-    <Portal key={layerKey}>
-      <OverlayLayer isOpen={isOpen} onClose={onClose}>
+    <Portal>
+      <OverlayLayer key={`${overlayId}-${openingCount}`} isOpen={isOpen} onClose={onClose}>
         {content}
       </OverlayLayer>
     </Portal>

@@ -7,14 +7,7 @@ import {
   readTerritory,
   tapPoints,
 } from '../../support/board';
-import {
-  getButton,
-  getRadio,
-  playMoves,
-  pressButtons,
-  selectOption,
-  selectRadios,
-} from '../../support/controls';
+import { playMoves, pressButtons, selectOption, selectRadios } from '../../support/controls';
 import { CAPTURE_SEQUENCE, FINISHED_GAME, TEN_MOVES } from '../../support/games';
 import { parseMoves } from '../../support/notation';
 import { renderApp, restartApp } from '../../support/renderApp';

@@ -1,4 +1,4 @@
-import { formatImportError, formatImportWarning } from '../../src/store/messages/importMessages';
+import { formatImportError, formatImportWarning } from '../../../src/store/messages/importMessages';
 
 describe('formatImportError', () => {
   it.each([
