@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ControlText } from './AppText';
+import { Icon } from './Icon';
 import type { LucideIcon } from './icons';
 import {
   BUTTON_HEIGHT,
@@ -44,7 +45,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'pressedS
 export function Button({
   variant = 'secondary',
   size = 'regular',
-  icon: Icon,
+  icon,
   isLabelHidden = false,
   iconSize = ICON_SIZES[isLabelHidden ? 'unlabelled' : size],
   children,
@@ -76,7 +77,7 @@ export function Button({
       pressedStyle={styles.pressed}
       {...touchableProps}
     >
-      {Icon && <Icon size={iconSize} color={colors[content]} />}
+      {icon && <Icon icon={icon} color={content} size={iconSize} />}
       {children ?? labelText}
     </Touchable>
   );

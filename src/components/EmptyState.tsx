@@ -3,8 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { AppLogo } from './AppLogo';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import type { LucideIcon } from './icons';
-import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING, useColors } from './theme';
+import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING } from './theme';
 
 interface EmptyStateProps {
   /** Replaces the app's logo. */
@@ -16,14 +17,8 @@ interface EmptyStateProps {
 }
 
 /** Fills a screen that has no content: says why, and what to do next. */
-export function EmptyState({
-  icon: Icon,
-  title,
-  description,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, description, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -31,9 +26,9 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {Icon ? (
+      {icon ? (
         <View style={styles.badge}>
-          <Icon size={36} strokeWidth={1.5} color={colors.primary} />
+          <Icon icon={icon} color="primary" size={36} />
         </View>
       ) : (
         <AppLogo size={112} />

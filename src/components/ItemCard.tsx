@@ -2,15 +2,9 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { ChevronRightIcon, type LucideIcon } from './icons';
-import {
-  createThemedStyles,
-  getSurfaceStyle,
-  ICON_SIZE,
-  RADIUS,
-  SPACING,
-  useColors,
-} from './theme';
+import { createThemedStyles, getSurfaceStyle, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
 
 /** A card of `CardItem` rows with separators. */
@@ -35,19 +29,12 @@ interface CardItemProps {
   onPress?: () => void;
 }
 
-export function CardItem({
-  icon: Icon,
-  tone,
-  title,
-  description,
-  onPress,
-}: CardItemProps): ReactElement {
+export function CardItem({ icon, tone, title, description, onPress }: CardItemProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const content = (
     <>
       <View style={[styles.badge, tone === 'accent' && styles.accentBadge]}>
-        <Icon size={ICON_SIZE} color={colors[tone]} />
+        <Icon icon={icon} color={tone} />
       </View>
       <View style={styles.texts}>
         <AppText variant="labelStrong">{title}</AppText>
@@ -74,7 +61,7 @@ export function CardItem({
       pressedStyle={styles.pressedItem}
     >
       {content}
-      <ChevronRightIcon size={ICON_SIZE} color={colors.textMuted} />
+      <Icon icon={ChevronRightIcon} color="textMuted" />
     </Touchable>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { KOMI_VALUES, type Komi } from '../go/record';
 import { ControlText } from './AppText';
+import { Icon } from './Icon';
 import { ChevronDownIcon } from './icons';
 import { Select } from './Select';
-import { createThemedStyles, getSurfaceStyle, RADIUS, SPACING, useColors } from './theme';
+import { createThemedStyles, getSurfaceStyle, RADIUS, SPACING } from './theme';
 
 const KOMI_OPTIONS = KOMI_VALUES.map((komi) => ({ value: komi, label: String(komi) }));
 
@@ -16,7 +17,6 @@ interface KomiSelectProps {
 
 export function KomiSelect({ komi, ...selectProps }: KomiSelectProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <Select
       label="Komi"
@@ -28,7 +28,7 @@ export function KomiSelect({ komi, ...selectProps }: KomiSelectProps): ReactElem
       <ControlText variant="controlStrong" isTabular>
         Komi {komi}
       </ControlText>
-      <ChevronDownIcon size={18} color={colors.text} />
+      <Icon icon={ChevronDownIcon} size={18} />
     </Select>
   );
 }

@@ -2,15 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ControlText } from './AppText';
+import { Icon } from './Icon';
 import type { LucideIcon } from './icons';
-import {
-  createThemedStyles,
-  getSurfaceStyle,
-  ICON_SIZE,
-  RADIUS,
-  useColors,
-  type ColorToken,
-} from './theme';
+import { createThemedStyles, getSurfaceStyle, RADIUS, type ColorToken } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ToolBarProps {
@@ -35,7 +29,7 @@ interface ToolButtonProps extends Pick<TouchableProps, 'label' | 'isDisabled' | 
 }
 
 export function ToolButton({
-  icon: Icon,
+  icon,
   shortLabel,
   color = 'text',
   isSelected,
@@ -43,7 +37,6 @@ export function ToolButton({
   ...touchableProps
 }: ToolButtonProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const contentColor = isSelected ? 'onPrimary' : color;
   return (
     <Touchable
@@ -53,7 +46,7 @@ export function ToolButton({
       pressedStyle={isSelected ? undefined : styles.pressedTool}
       {...touchableProps}
     >
-      {'props' in Icon ? Icon : <Icon size={ICON_SIZE} color={colors[contentColor]} />}
+      {'props' in icon ? icon : <Icon icon={icon} color={contentColor} />}
       <ControlText variant="small" color={contentColor} adjustsFontSizeToFit>
         {shortLabel ?? touchableProps.label}
       </ControlText>

@@ -32,22 +32,23 @@ export function getStone(position: BoardPosition, point: Point): Color | null {
   return decodeCell(position.grid[getPointIndex(point)]);
 }
 
-/** Returns the stones of `position` in row-major order. */
-export function listStones(position: BoardPosition): Stone[] {
+const EMPTY_POSITION = createPosition([]);
+
+/** Returns the stones of `position` that `otherPosition` lacks, in row-major order. */
+export function subtractStones(position: BoardPosition, otherPosition: BoardPosition): Stone[] {
   const stones: Stone[] = [];
-  position.grid.forEach((cell, index) => {
-    const color = decodeCell(cell);
-    if (color !== null) stones.push({ color, ...getPointAtIndex(index) });
-  });
+  for (let index = 0; index < POINT_COUNT; index++) {
+    const cell = position.grid[index];
+    const color = cell === otherPosition.grid[index] ? null : decodeCell(cell);
+    if (color === null) continue;
+    const { x, y } = getPointAtIndex(index);
+    stones.push({ color, x, y });
+  }
   return stones;
 }
 
-/** Returns the stones of `position` that `otherPosition` lacks. */
-export function subtractStones(position: BoardPosition, otherPosition: BoardPosition): Stone[] {
-  const grid = position.grid.map((cell, index) =>
-    cell === otherPosition.grid[index] ? EMPTY_CELL : cell,
-  );
-  return listStones({ ...position, grid });
+export function listStones(position: BoardPosition): Stone[] {
+  return subtractStones(position, EMPTY_POSITION);
 }
 
 /** Empties the group at `index` in `grid` and returns its stone count. */

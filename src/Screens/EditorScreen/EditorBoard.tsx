@@ -1,11 +1,11 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 
 import { Board } from '../../components/Board/Board';
 import type { Point } from '../../go/types';
 import { useEditorDispatch, useEditorStore } from '../../store/StoreProvider';
 import { acceptsPoints, buildBoardContent, getPreviewColor } from './boardContent';
 
-export function EditorBoard({ size }: { size: number }): ReactElement {
+export const EditorBoard = memo(function EditorBoard({ size }: { size: number }): ReactElement {
   const dispatch = useEditorDispatch();
   const game = useEditorStore((state) => state.draft.game);
   const mode = useEditorStore((state) => state.draft.mode);
@@ -23,4 +23,4 @@ export function EditorBoard({ size }: { size: number }): ReactElement {
   };
 
   return <Board size={size} input={acceptsPoints(game, mode) ? input : undefined} {...content} />;
-}
+});

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CONTENT_COLUMN, createThemedStyles, SPACING } from '../../components/theme';
@@ -15,32 +15,33 @@ import { ScoringControls } from './ScoringControls';
 import { StatusArea } from './StatusArea';
 
 /** Everything below the board. It scrolls only when large system text makes it overflow. */
-export function EditorControls({ isCompact }: { isCompact: boolean }): ReactElement {
+export const EditorControls = memo(function EditorControls({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
-  const mode = useEditorStore((state) => state.draft.mode);
+  const modeKind = useEditorStore((state) => state.draft.mode.kind);
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
-  const openResetDialog = useCallback(() => setIsResetDialogOpen(true), []);
-  const controlsProps = { isCompact, onReset: openResetDialog };
+  const controlsProps = { isCompact, onReset: (): void => setIsResetDialogOpen(true) };
 
   return (
-    <View style={[styles.panel, mode.kind === 'correction' && styles.correctionPanel]}>
+    <View style={[styles.panel, modeKind === 'correction' && styles.correctionPanel]}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {mode.kind === 'correction' ? (
-          <CorrectionPanel mode={mode} isCompact={isCompact} />
+        {modeKind === 'correction' ? (
+          <CorrectionPanel isCompact={isCompact} />
         ) : (
           <>
             <StatusArea isCompact={isCompact} />
             <View style={{ gap: isCompact ? SPACING.sm : SPACING.md }}>
               <ModeBar />
-              {mode.kind === 'playing' && <MatchControls {...controlsProps} />}
-              {mode.kind === 'placement' && (
-                <PlacementControls option={mode.option} {...controlsProps} />
-              )}
-              {mode.kind === 'scoring' && <ScoringControls {...controlsProps} />}
+              {modeKind === 'playing' && <MatchControls {...controlsProps} />}
+              {modeKind === 'placement' && <PlacementControls {...controlsProps} />}
+              {modeKind === 'scoring' && <ScoringControls {...controlsProps} />}
             </View>
           </>
         )}
@@ -50,7 +51,7 @@ export function EditorControls({ isCompact }: { isCompact: boolean }): ReactElem
       <BackButtonHandler />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1 },

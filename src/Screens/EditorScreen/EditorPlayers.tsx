@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { PlayersRow } from '../../components/PlayersRow';
 import { countMoves, getResignedColor } from '../../go/move';
@@ -7,7 +7,11 @@ import { isCursorAtEnd } from '../../store/editor/game';
 import { getScore } from '../../store/editor/selectors';
 import { useEditorStore } from '../../store/StoreProvider';
 
-export function EditorPlayers({ isCompact }: { isCompact: boolean }): ReactElement {
+export const EditorPlayers = memo(function EditorPlayers({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): ReactElement {
   const { game, mode } = useEditorStore((state) => state.draft);
   const { position, playedMoves, colorToPlay } = getBoardView(game, mode);
   const score = mode.kind === 'scoring' ? getScore(game, mode) : null;
@@ -28,4 +32,4 @@ export function EditorPlayers({ isCompact }: { isCompact: boolean }): ReactEleme
       isCompact={isCompact}
     />
   );
-}
+});

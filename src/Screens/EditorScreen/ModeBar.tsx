@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { KomiSelect } from '../../components/KomiSelect';
 import { Row } from '../../components/Row';
@@ -13,7 +13,7 @@ function getMatchStateLabel({ game, mode }: EditorDraft): string | undefined {
   return isResigned(game) ? 'Ended' : 'In game';
 }
 
-export const ModeBar = memo(function ModeBar(): ReactElement {
+export function ModeBar(): ReactElement {
   const dispatch = useEditorDispatch();
   const modeKind = useEditorStore((state) => state.draft.mode.kind);
   const matchStateLabel = useEditorStore((state) => getMatchStateLabel(state.draft));
@@ -45,4 +45,4 @@ export const ModeBar = memo(function ModeBar(): ReactElement {
       />
     </Row>
   );
-});
+}

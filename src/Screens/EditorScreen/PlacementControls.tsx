@@ -1,15 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ControlText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { ArrowLeftRightIcon, EraserIcon, MoveIcon, RotateCcwIcon } from '../../components/icons';
 import { FILL, Row } from '../../components/Row';
 import { StoneIcon } from '../../components/StoneIcon';
-import { ICON_SIZE, SPACING, useColors } from '../../components/theme';
+import { ICON_SIZE, SPACING } from '../../components/theme';
 import { ToolBar, ToolButton } from '../../components/ToolBar';
 import { formatColor } from '../../go/color';
-import { PLACEMENT_OPTIONS, type PlacementOption } from '../../store/editor/draft';
+import { PLACEMENT_OPTIONS } from '../../store/editor/draft';
 import { getFirstPlayer } from '../../store/editor/game';
 import { useEditorDispatch, useEditorStore } from '../../store/StoreProvider';
 import type { ModeControlsProps } from './controlsLayout';
@@ -33,17 +34,11 @@ const OPTION_BUTTONS = {
   delete: { label: 'Delete', shortLabel: 'Delete', icon: EraserIcon },
 };
 
-interface PlacementControlsProps extends ModeControlsProps {
-  option: PlacementOption;
-}
-
-export const PlacementControls = memo(function PlacementControls({
-  option: selectedOption,
-  isCompact,
-  onReset,
-}: PlacementControlsProps): ReactElement {
-  const colors = useColors();
+export function PlacementControls({ isCompact, onReset }: ModeControlsProps): ReactElement {
   const dispatch = useEditorDispatch();
+  const selectedOption = useEditorStore(({ draft: { mode } }) =>
+    mode.kind === 'placement' ? mode.option : null,
+  );
   const firstPlayer = useEditorStore((state) => getFirstPlayer(state.draft.game));
   const hasMoves = useEditorStore((state) => state.draft.game.moves.length > 0);
 
@@ -88,12 +83,12 @@ export const PlacementControls = memo(function PlacementControls({
         <Button style={styles.firstPlayer} {...firstPlayerProps}>
           {firstPlayerIcon}
           <ControlText variant="bodyStrong">{firstPlayerProps.label}</ControlText>
-          <ArrowLeftRightIcon size={16} color={colors.text} />
+          <Icon icon={ArrowLeftRightIcon} size={16} />
         </Button>
       </Row>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   stonePair: { flexDirection: 'row' },

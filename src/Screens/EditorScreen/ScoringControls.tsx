@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,10 +8,7 @@ import { ToolBar, ToolButton } from '../../components/ToolBar';
 import { useEditorDispatch, useEditorStore } from '../../store/StoreProvider';
 import { COMPACT_WIDTHS, type ModeControlsProps } from './controlsLayout';
 
-export const ScoringControls = memo(function ScoringControls({
-  isCompact,
-  onReset,
-}: ModeControlsProps): ReactElement {
+export function ScoringControls({ isCompact, onReset }: ModeControlsProps): ReactElement {
   const dispatch = useEditorDispatch();
   const hasMoves = useEditorStore((state) => state.draft.game.moves.length > 0);
 
@@ -40,6 +37,6 @@ export const ScoringControls = memo(function ScoringControls({
       />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({ tools: { width: '62%' } });

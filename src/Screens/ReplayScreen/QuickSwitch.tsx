@@ -2,16 +2,15 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ControlText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { ChevronDownIcon } from '../../components/icons';
 import { Select } from '../../components/Select';
-import { useColors } from '../../components/theme';
 import type { GameRecord } from '../../go/record';
 import { useReplayStore } from '../../store/replay/ReplayStoreProvider';
 import { useServices, useToast } from '../../store/StoreProvider';
 import { useAppNavigation } from '../routes';
 
 export function QuickSwitch(): ReactElement {
-  const colors = useColors();
   const navigation = useAppNavigation();
   const { recordStore } = useServices();
   const { showError } = useToast();
@@ -46,9 +45,9 @@ export function QuickSwitch(): ReactElement {
       <ControlText variant="subtitle" style={styles.name}>
         {record.name}
       </ControlText>
-      <ChevronDownIcon size={18} color={colors.text} style={styles.chevron} />
+      <Icon icon={ChevronDownIcon} size={18} />
     </Select>
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 }, chevron: { flexShrink: 0 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

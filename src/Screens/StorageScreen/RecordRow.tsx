@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText, ControlText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { TrashIcon } from '../../components/icons';
 import { FILL } from '../../components/Row';
-import { createThemedStyles, ICON_SIZE, RADIUS, SPACING, useColors } from '../../components/theme';
+import { createThemedStyles, RADIUS, SPACING } from '../../components/theme';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { formatResult } from '../../go/result';
@@ -35,7 +36,6 @@ export const RecordRow = memo(function RecordRow({
   onDelete,
 }: RecordRowProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const moveCountText = formatCount(record.moveCount, 'move');
@@ -59,7 +59,7 @@ export const RecordRow = memo(function RecordRow({
           onPress={handleDelete}
           style={styles.deleteButton}
         >
-          <TrashIcon size={ICON_SIZE} color={colors.onAccent} />
+          <Icon icon={TrashIcon} color="onAccent" />
           <ControlText variant="smallStrong" color="onAccent">
             Delete
           </ControlText>

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { CONTROL_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { SearchIcon, XIcon } from '../../components/icons';
 import {
   createThemedStyles,
@@ -31,7 +32,7 @@ export function SearchField(): ReactElement | null {
 
   return (
     <View style={styles.field}>
-      <SearchIcon size={ICON_SIZE} color={colors.textMuted} />
+      <Icon icon={SearchIcon} color="textMuted" />
       <TextInput
         role="searchbox"
         accessibilityLabel={SEARCH_LABEL}

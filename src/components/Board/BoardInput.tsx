@@ -2,7 +2,8 @@ import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } fr
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Color, Point, Stone } from '../../go/types';
+import type { BoardPosition } from '../../go/position';
+import type { Color, Point } from '../../go/types';
 import { VIEW_SIZE } from './geometry';
 import { PointPreview } from './PointPreview';
 import { createTouchTracker, type TouchListeners, type TouchPreview } from './touchTracker';
@@ -46,12 +47,12 @@ export interface BoardInputOptions {
 
 interface BoardInputProps extends BoardInputOptions {
   size: number;
-  stones: readonly Stone[];
+  position: BoardPosition;
 }
 
 export function BoardInput({
   size,
-  stones,
+  position,
   previewColor,
   onPointPress,
   onMagnifiedPointChange,
@@ -68,7 +69,12 @@ export function BoardInput({
   return (
     <>
       {preview && (
-        <PointPreview {...preview} stones={stones} color={previewColor} scale={size / VIEW_SIZE} />
+        <PointPreview
+          {...preview}
+          position={position}
+          color={previewColor}
+          scale={size / VIEW_SIZE}
+        />
       )}
       <TouchSurface size={size} onPreviewChange={handlePreviewChange} onPointPress={onPointPress} />
     </>

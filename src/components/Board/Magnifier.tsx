@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { formatPoint } from '../../go/point';
-import type { Color, Point, Stone } from '../../go/types';
+import { formatPoint, getPointIndex } from '../../go/point';
+import { listStones, type BoardPosition } from '../../go/position';
+import type { Color, Point } from '../../go/types';
 import { ControlText } from '../AppText';
 import { StoneIcon } from '../StoneIcon';
 import { BOARD_COLORS, RADIUS, SPACING, useColors } from '../theme';
@@ -15,7 +16,7 @@ import {
   STONE_RADIUS,
 } from './geometry';
 import { BoardSurface } from './GridLayer';
-import { Stones } from './Stones';
+import { StoneDefinitions, StoneShape } from './StoneShape';
 
 const ZOOM = 1.7;
 const VISIBLE_RADIUS = MAGNIFIER_RADIUS / ZOOM;
@@ -23,14 +24,15 @@ const VISIBLE_STONE_DISTANCE = (VISIBLE_RADIUS + STONE_RADIUS) / CELL_SIZE;
 
 export interface MagnifierProps {
   point: Point;
-  stones: readonly Stone[];
+  position: BoardPosition;
   color: Color | null;
   /** Pixels per view unit. */
   scale: number;
 }
 
-export function Magnifier({ point, stones, color, scale }: MagnifierProps): ReactElement {
+export function Magnifier({ point, position, color, scale }: MagnifierProps): ReactElement {
   const colors = useColors();
+  const definitionsId = useId();
   const center = getMagnifierCenter(point);
   const diameter = MAGNIFIER_RADIUS * 2 * scale;
   const transform = [
@@ -43,7 +45,7 @@ export function Magnifier({ point, stones, color, scale }: MagnifierProps): Reac
     VISIBLE_RADIUS * 2,
     VISIBLE_RADIUS * 2,
   ].join(' ');
-  const visibleStones = stones.filter(
+  const visibleStones = listStones(position).filter(
     ({ x, y }) => Math.hypot(x - point.x, y - point.y) < VISIBLE_STONE_DISTANCE,
   );
 
@@ -52,7 +54,16 @@ export function Magnifier({ point, stones, color, scale }: MagnifierProps): Reac
       <View style={[styles.lens, { backgroundColor: colors.background }]}>
         <Svg width={diameter} height={diameter} viewBox={viewBox} style={StyleSheet.absoluteFill}>
           <BoardSurface />
-          <Stones stones={visibleStones} />
+          <StoneDefinitions id={definitionsId} />
+          {visibleStones.map((stone) => (
+            <StoneShape
+              key={getPointIndex(stone)}
+              definitionsId={definitionsId}
+              color={stone.color}
+              centerX={getLineOffset(stone.x)}
+              centerY={getLineOffset(stone.y)}
+            />
+          ))}
         </Svg>
         <View style={[styles.crosshair, styles.verticalLine]} />
         <View style={[styles.crosshair, styles.horizontalLine]} />

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -27,15 +27,33 @@ function findMoveEffect(previous: BoardPosition, next: BoardPosition): MoveEffec
   return isCapture ? { addedStone, capturedStones } : null;
 }
 
-function AnimatedEffect({
-  addedStone,
-  capturedStones,
+function useMoveEffect(position: BoardPosition): MoveEffect | null {
+  const [previousPosition, setPreviousPosition] = useState(position);
+  const [effect, setEffect] = useState<MoveEffect | null>(null);
+  if (previousPosition !== position) {
+    setPreviousPosition(position);
+    setEffect(findMoveEffect(previousPosition, position));
+  }
+  return effect;
+}
+
+interface MoveAnimationProps {
+  position: BoardPosition;
+  scale: number;
+}
+
+/** Settles the new stone and fades its captures, above a stone layer that is already up to date. */
+export const MoveAnimation = memo(function MoveAnimation({
+  position,
   scale,
-}: MoveEffect & { scale: number }): ReactElement {
-  const remaining = useSharedValue(1);
-  useEffect(() => {
+}: MoveAnimationProps): ReactElement | null {
+  const effect = useMoveEffect(position);
+  const remaining = useSharedValue(0);
+  useLayoutEffect(() => {
+    if (effect === null) return;
+    remaining.set(1);
     remaining.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
-  }, [remaining]);
+  }, [effect, remaining]);
 
   const capturedStyle = useAnimatedStyle(() => ({ opacity: remaining.get() }));
   const addedStyle = useAnimatedStyle(() => ({
@@ -43,6 +61,8 @@ function AnimatedEffect({
     transform: [{ scale: 1 + INITIAL_STONE_GROWTH * remaining.get() }],
   }));
 
+  if (effect === null) return null;
+  const { addedStone, capturedStones } = effect;
   return (
     <>
       {capturedStones.length > 0 && (
@@ -59,31 +79,4 @@ function AnimatedEffect({
       </PointAnchor>
     </>
   );
-}
-
-interface MoveAnimationProps {
-  position: BoardPosition;
-  scale: number;
-}
-
-interface PositionChange {
-  position: BoardPosition;
-  effect: MoveEffect | null;
-  sequenceNumber: number;
-}
-
-/** Settles the new stone and fades its captures, above a stone layer that is already up to date. */
-export function MoveAnimation({ position, scale }: MoveAnimationProps): ReactElement | null {
-  const [change, setChange] = useState<PositionChange>({
-    position,
-    effect: null,
-    sequenceNumber: 0,
-  });
-  if (change.position !== position) {
-    const effect = findMoveEffect(change.position, position);
-    setChange({ position, effect, sequenceNumber: change.sequenceNumber + 1 });
-  }
-  return (
-    change.effect && <AnimatedEffect key={change.sequenceNumber} scale={scale} {...change.effect} />
-  );
-}
+});

@@ -9,7 +9,7 @@ import { PointAnchor } from './PointAnchor';
 
 const LINE_WIDTH = 1.5;
 
-/** The crosshair, preview stone and magnifier of a touch in progress. */
+/** The crosshair of a touch, joined by a preview stone and the magnifier on a hold or a drag. */
 export function PointPreview({
   isMagnified,
   ...magnifierProps
@@ -28,7 +28,7 @@ export function PointPreview({
       <View
         style={[styles.row, { left: lineStart, width: lineLength, transform: [{ translateY }] }]}
       />
-      {color !== null && (
+      {isMagnified && color !== null && (
         <PointAnchor point={point} scale={scale}>
           <View style={styles.stone}>
             <StoneIcon color={color} size={STONE_RADIUS * 2 * scale} />

@@ -4,16 +4,15 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ControlText } from '../AppText';
+import { Icon } from '../Icon';
 import { CircleAlertIcon, CircleCheckIcon } from '../icons';
 import {
   BUTTON_HEIGHT,
   CONTENT_COLUMN,
   createThemedStyles,
-  ICON_SIZE,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
-  useColors,
 } from '../theme';
 import { useBoardLayout } from '../useBoardLayout';
 import { useFade } from '../useFade';
@@ -30,11 +29,10 @@ interface ToastProps {
 /** Appears just below the header, where it covers neither a control nor the editor's board. */
 export function Toast({ message, onTimeout }: ToastProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE;
   const { isCompact } = useBoardLayout();
   const fadeStyle = useFade(true);
-  const Icon = message.isError ? CircleAlertIcon : CircleCheckIcon;
+  const icon = message.isError ? CircleAlertIcon : CircleCheckIcon;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -45,7 +43,7 @@ export function Toast({ message, onTimeout }: ToastProps): ReactElement {
   return (
     <Animated.View style={[styles.container, { top }, fadeStyle]}>
       <View style={[styles.toast, isCompact && styles.compactToast]}>
-        <Icon size={ICON_SIZE} color={colors.background} />
+        <Icon icon={icon} color="background" />
         <ControlText variant="labelStrong" color="background" style={styles.text}>
           {message.text}
         </ControlText>

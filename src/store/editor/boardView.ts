@@ -2,10 +2,11 @@ import memoizeOne from 'memoize-one';
 
 import { getColorToPlay, getMove } from '../../go/move';
 import { truncateMoves } from '../../go/moveEdits';
-import { applyMove, buildPositions, getPositionAt, type BoardPosition } from '../../go/position';
+import { applyMove, getPositionAt, type BoardPosition } from '../../go/position';
 import type { Color, Move } from '../../go/types';
 import type { EditorMode } from './draft';
 import { getFirstPlayer, type EditorGame } from './game';
+import { getPositions } from './positionCache';
 
 /** The position that the board displays, and that a pressed point applies to. */
 export interface BoardView {
@@ -14,8 +15,6 @@ export interface BoardView {
   readonly playedMoves: readonly Move[];
   readonly colorToPlay: Color;
 }
-
-const getPositions = memoizeOne(buildPositions);
 
 function createBoardView(
   game: EditorGame,

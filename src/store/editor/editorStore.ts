@@ -67,7 +67,7 @@ export function createEditorStore(services: Services): StoreApi<EditorStore> {
     },
 
     setPreviewPoint(previewPoint) {
-      set({ previewPoint });
+      if (previewPoint !== get().previewPoint) set({ previewPoint });
     },
 
     retryAutosave() {

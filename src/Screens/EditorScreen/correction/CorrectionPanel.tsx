@@ -1,25 +1,16 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { canConfirmCorrection, findConflict } from '../../../store/editor/correction';
-import type { CorrectionMode } from '../../../store/editor/draft';
-import { useEditorDispatch, useEditorStore } from '../../../store/StoreProvider';
+import { canConfirmCorrection } from '../../../store/editor/correction';
+import { useEditorStore } from '../../../store/StoreProvider';
 import { CorrectionButtons } from './CorrectionButtons';
 import { CorrectionHeader } from './CorrectionHeader';
 import { Timeline } from './Timeline';
 
-interface CorrectionPanelProps {
-  mode: CorrectionMode;
-  isCompact: boolean;
-}
+export function CorrectionPanel({ isCompact }: { isCompact: boolean }): ReactElement | null {
+  const { game, mode } = useEditorStore((state) => state.draft);
+  if (mode.kind !== 'correction') return null;
 
-export function CorrectionPanel({ mode, isCompact }: CorrectionPanelProps): ReactElement {
-  const dispatch = useEditorDispatch();
-  const game = useEditorStore((state) => state.draft.game);
-  const seekCursor = useCallback(
-    (cursor: number) => dispatch({ type: 'seekCursor', cursor }),
-    [dispatch],
-  );
   const { pendingMoves, cursor } = mode;
   const canSeek = mode.pointRequest === null;
 
@@ -27,13 +18,7 @@ export function CorrectionPanel({ mode, isCompact }: CorrectionPanelProps): Reac
     <>
       <CorrectionHeader game={game} mode={mode} isCompact={isCompact} />
       <View style={isCompact ? styles.compactRows : styles.rows}>
-        <Timeline
-          moves={pendingMoves}
-          cursor={cursor}
-          conflictMoveNumber={findConflict(game, pendingMoves)?.moveNumber}
-          isDisabled={!canSeek}
-          onSeek={seekCursor}
-        />
+        <Timeline moves={pendingMoves} cursor={cursor} />
         <CorrectionButtons
           canStepBack={canSeek && cursor > 0}
           canStepForward={canSeek && cursor < pendingMoves.length}

@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -15,22 +15,20 @@ function getFirstVisibleIndex(cursor: number, entryCount: number): number {
   return Math.max(0, Math.min(centeredIndex, entryCount - VISIBLE_ENTRY_COUNT));
 }
 
+function getEntryKey(_move: Move | null, index: number): string {
+  return String(index);
+}
+
 interface TimelineProps {
   moves: readonly Move[];
   cursor: number;
-  conflictMoveNumber: number | undefined;
-  isDisabled: boolean;
-  onSeek: (cursor: number) => void;
 }
 
-/** A virtualised list with one entry per cursor value, scrolled to keep the cursor in view. */
-export function Timeline({
-  moves,
-  cursor,
-  conflictMoveNumber,
-  isDisabled,
-  onSeek,
-}: TimelineProps): ReactElement {
+/**
+ * A virtualised list with one entry per cursor value, scrolled to keep the cursor in view. Entries
+ * read the cursor from the store, so a step re-renders two of them and not the list.
+ */
+export const Timeline = memo(function Timeline({ moves, cursor }: TimelineProps): ReactElement {
   const listWidth = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH) - SPACING.lg * 2;
   const entryWidth = listWidth / VISIBLE_ENTRY_COUNT;
   const entries = useMemo(() => [null, ...moves], [moves]);
@@ -50,6 +48,19 @@ export function Timeline({
     });
   }, [cursor, firstVisibleIndex, entryWidth, isMotionReduced]);
 
+  const getEntryLayout = useCallback(
+    (_entries: unknown, index: number) => ({
+      index,
+      length: entryWidth,
+      offset: index * entryWidth,
+    }),
+    [entryWidth],
+  );
+  const renderEntry = useCallback<ListRenderItem<Move | null>>(
+    ({ item, index }) => <TimelineEntry move={item} moveNumber={index} width={entryWidth} />,
+    [entryWidth],
+  );
+
   return (
     <FlatList
       ref={listRef}
@@ -58,29 +69,15 @@ export function Timeline({
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       data={entries}
-      keyExtractor={(_move, index) => String(index)}
-      getItemLayout={(_entries, index) => ({
-        index,
-        length: entryWidth,
-        offset: index * entryWidth,
-      })}
-      initialScrollIndex={initialIndex}
+      keyExtractor={getEntryKey}
+      getItemLayout={getEntryLayout}
+      // Removed moves can shorten the list to less than the initial index.
+      initialScrollIndex={Math.min(initialIndex, moves.length)}
       initialNumToRender={VISIBLE_ENTRY_COUNT}
-      windowSize={3}
-      renderItem={({ item, index }) => (
-        <TimelineEntry
-          move={item}
-          moveNumber={index}
-          width={entryWidth}
-          isSelected={index === cursor}
-          isTruncated={!isDisabled && index > cursor}
-          isIllegal={index === conflictMoveNumber}
-          isDisabled={isDisabled && index !== cursor}
-          onPress={onSeek}
-        />
-      )}
+      windowSize={2}
+      renderItem={renderEntry}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ list: { flexGrow: 0 } });

@@ -1,21 +1,25 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ControlText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { ChevronFirstIcon, FlagIcon } from '../../../components/icons';
 import { StoneIcon } from '../../../components/StoneIcon';
 import {
   BOARD_COLORS,
   createThemedStyles,
   RADIUS,
-  useColors,
   type ColorToken,
 } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { getOpponent } from '../../../go/color';
 import { formatMoveTarget } from '../../../go/move';
 import type { Move } from '../../../go/types';
+import { findConflict } from '../../../store/editor/correction';
+import type { EditorDraft } from '../../../store/editor/draft';
 import { formatMoveAnnouncement } from '../../../store/messages/commonMessages';
+import { useEditorDispatch, useEditorStore } from '../../../store/StoreProvider';
 
 const STONE_SIZE = 28;
 /** Indexed by digit count minus one. */
@@ -29,8 +33,7 @@ interface EntryStoneProps {
 
 const EntryStone = memo(function EntryStone({ move, moveNumber }: EntryStoneProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
-  if (move === null) return <ChevronFirstIcon size={20} color={colors.textMuted} />;
+  if (move === null) return <Icon icon={ChevronFirstIcon} color="textMuted" />;
 
   const color = BOARD_COLORS.stone[getOpponent(move.color)];
   const fontSize = NUMBER_FONT_SIZES[String(moveNumber).length - 1];
@@ -52,14 +55,27 @@ const EntryStone = memo(function EntryStone({ move, moveNumber }: EntryStoneProp
 
 interface TimelineEntryProps extends EntryStoneProps {
   width: number;
-  isSelected: boolean;
-  isTruncated: boolean;
-  isIllegal: boolean;
-  isDisabled: boolean;
-  onPress: (moveNumber: number) => void;
 }
 
-function getCaptionColor(isIllegal: boolean, isTruncated: boolean): ColorToken {
+interface EntryState {
+  isSelected?: boolean;
+  isTruncated?: boolean;
+  isIllegal?: boolean;
+  isDisabled?: boolean;
+}
+
+function getEntryState({ game, mode }: EditorDraft, moveNumber: number): EntryState {
+  if (mode.kind !== 'correction') return {};
+  const canSeek = mode.pointRequest === null;
+  return {
+    isSelected: moveNumber === mode.cursor,
+    isTruncated: canSeek && moveNumber > mode.cursor,
+    isIllegal: moveNumber === findConflict(game, mode.pendingMoves)?.moveNumber,
+    isDisabled: !canSeek && moveNumber !== mode.cursor,
+  };
+}
+
+function getCaptionColor({ isIllegal, isTruncated }: EntryState): ColorToken {
   if (isIllegal) return 'onAccent';
   return isTruncated ? 'accent' : 'textMuted';
 }
@@ -68,20 +84,18 @@ export const TimelineEntry = memo(function TimelineEntry({
   move,
   moveNumber,
   width,
-  isSelected,
-  isTruncated,
-  isIllegal,
-  isDisabled,
-  onPress,
 }: TimelineEntryProps): ReactElement {
   const styles = useStyles();
+  const dispatch = useEditorDispatch();
+  const entryState = useEditorStore(useShallow(({ draft }) => getEntryState(draft, moveNumber)));
+  const { isSelected, isTruncated, isIllegal, isDisabled } = entryState;
   const label = formatMoveAnnouncement(move ?? undefined, moveNumber);
   return (
     <Touchable
       label={isIllegal ? `${label}, illegal` : label}
       aria-selected={isSelected}
       isDisabled={isDisabled}
-      onPress={() => onPress(moveNumber)}
+      onPress={() => dispatch({ type: 'seekCursor', cursor: moveNumber })}
       style={[styles.entry, { width }, isSelected && styles.selected, isIllegal && styles.illegal]}
     >
       <View style={[styles.stone, isTruncated && !isIllegal && styles.truncatedStone]}>
@@ -89,7 +103,7 @@ export const TimelineEntry = memo(function TimelineEntry({
       </View>
       <ControlText
         variant="small"
-        color={getCaptionColor(isIllegal, isTruncated)}
+        color={getCaptionColor(entryState)}
         adjustsFontSizeToFit
         style={isTruncated && styles.truncatedCaption}
       >
