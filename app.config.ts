@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon-light.png',
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: applicationId,

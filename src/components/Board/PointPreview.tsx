@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { StoneIcon } from '../StoneIcon';
 import { BOARD_COLORS } from '../theme';
-import { getLineOffset, GRID_END, GRID_START, STONE_RADIUS } from './geometry';
+import { getLineOffset, getStoneFrame, GRID_END, GRID_START, STONE_RADIUS } from './geometry';
 import { Magnifier, type MagnifierProps } from './Magnifier';
-import { PointAnchor } from './PointAnchor';
 
 const LINE_WIDTH = 1.5;
 
@@ -29,11 +28,9 @@ export function PointPreview({
         style={[styles.row, { left: lineStart, width: lineLength, transform: [{ translateY }] }]}
       />
       {isMagnified && color !== null && (
-        <PointAnchor point={point} scale={scale}>
-          <View style={styles.stone}>
-            <StoneIcon color={color} size={STONE_RADIUS * 2 * scale} />
-          </View>
-        </PointAnchor>
+        <View style={[getStoneFrame(point, scale), styles.stone]}>
+          <StoneIcon color={color} size={STONE_RADIUS * 2 * scale} />
+        </View>
       )}
       {isMagnified && <Magnifier {...magnifierProps} />}
     </>

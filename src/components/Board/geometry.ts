@@ -1,3 +1,5 @@
+import type { ViewStyle } from 'react-native';
+
 import { BOARD_SIZE } from '../../go/point';
 import type { Point } from '../../go/types';
 
@@ -26,6 +28,19 @@ function clampValue(value: number, minimum: number, maximum: number): number {
 
 export function getLineOffset(lineIndex: number): number {
   return GRID_START + lineIndex * CELL_SIZE;
+}
+
+/** Returns the style of a round view that covers the stone on `point`, at `scale` pixels a unit. */
+export function getStoneFrame(point: Point, scale: number): ViewStyle {
+  const radius = STONE_RADIUS * scale;
+  return {
+    position: 'absolute',
+    left: getLineOffset(point.x) * scale - radius,
+    top: getLineOffset(point.y) * scale - radius,
+    width: radius * 2,
+    height: radius * 2,
+    borderRadius: radius,
+  };
 }
 
 function findNearestLine(offset: number): number {

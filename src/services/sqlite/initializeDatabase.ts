@@ -15,6 +15,8 @@ export async function initializeDatabase(
   }
 
   await database.execAsync('PRAGMA journal_mode = WAL');
+  // 16 MB, up from 2 MB, so that each keystroke of a search does not read the records from disk.
+  await database.execAsync('PRAGMA cache_size = -16384');
   if (schemaVersion < migrations.length) {
     await database.withTransactionAsync(async () => {
       for (const migration of migrations.slice(schemaVersion)) await database.execAsync(migration);
