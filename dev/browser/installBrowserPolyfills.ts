@@ -2,12 +2,12 @@ import { BackHandler, TextInput } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
-/** As on a phone: no selection on a drag, no focus ring or scroll bar, and text areas that grow. */
+/** As on a phone: no text selection, focus ring, scroll bar or history swipe; text areas grow. */
 const PHONE_STYLES = `
   body { user-select: none; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
-  * { scrollbar-width: none; }
+  * { scrollbar-width: none; overscroll-behavior-x: none; }
 `;
 
 /** Lets the Escape key stand in for Android's back button. */

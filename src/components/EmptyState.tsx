@@ -31,7 +31,7 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
           <Icon icon={icon} color="primary" size={36} />
         </View>
       ) : (
-        <AppLogo size={112} />
+        <AppLogo />
       )}
       <View accessible aria-label={`${title} ${description}`} style={styles.texts}>
         <AppText variant="title" style={styles.centered}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatColor } from '../go/color';
 import type { Color } from '../go/types';
-import { ControlText, MutedSpan } from './AppText';
+import { AppText, CONTROL_FONT_SCALE, ControlText } from './AppText';
 import { StoneIcon } from './StoneIcon';
 import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING, type ColorToken } from './theme';
 
@@ -86,12 +86,16 @@ export function PlayersRow({
           </ControlText>
         )}
         <ControlText
-          variant={isCompact ? 'labelStrong' : 'counter'}
+          variant={isCompact || moveNumber > 999 ? 'labelStrong' : 'counter'}
           color={moveNumberColor}
           isTabular
         >
           {moveNumber}
-          <MutedSpan variant="caption">{totalText}</MutedSpan>
+          {totalText !== '' && (
+            <AppText variant="caption" color="textMuted" maxFontScale={CONTROL_FONT_SCALE}>
+              {totalText}
+            </AppText>
+          )}
         </ControlText>
       </View>
       <PlayerCard
@@ -135,7 +139,7 @@ const useStyles = createThemedStyles((colors) => ({
   activeCard: { borderColor: colors.primary, backgroundColor: colors.surface },
   texts: { flexShrink: 1, marginRight: -SPACING.xs },
   mirroredTexts: { alignItems: 'flex-end', marginRight: 0, marginLeft: -SPACING.xs },
-  counter: { minWidth: 96, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  counter: { minWidth: 96, alignItems: 'center', paddingHorizontal: 2 },
   compactCounter: {
     flexDirection: 'row',
     alignItems: 'baseline',

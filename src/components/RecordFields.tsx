@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../go/record';
-import { TextField, type TextFieldProps } from './TextField';
+import { TextField } from './TextField';
 
-interface RecordFieldsProps extends Pick<TextFieldProps, 'isInSheet' | 'onBlur'> {
+export type RecordFieldName = 'name' | 'notes';
+
+interface RecordFieldsProps {
   name: string;
   notes: string;
   nameError?: string;
   /** Selects the name on focus, so that typing replaces it. */
   isNameSuggested?: boolean;
+  isInSheet?: boolean;
+  /** Called with null on blur. */
+  onFocusChange?: (field: RecordFieldName | null) => void;
   onChange: (edits: { name: string } | { notes: string }) => void;
 }
 
@@ -19,7 +24,8 @@ export function RecordFields({
   nameError,
   isNameSuggested,
   onChange,
-  ...fieldProps
+  isInSheet,
+  onFocusChange,
 }: RecordFieldsProps): ReactElement {
   return (
     <>
@@ -31,7 +37,8 @@ export function RecordFields({
         selectTextOnFocus={isNameSuggested}
         returnKeyType="done"
         onChangeText={(text) => onChange({ name: text })}
-        {...fieldProps}
+        onFocusChange={(isFocused) => onFocusChange?.(isFocused ? 'name' : null)}
+        isInSheet={isInSheet}
       />
       <TextField
         label="Notes"
@@ -40,7 +47,8 @@ export function RecordFields({
         placeholder="Players, event, moves to review"
         multiline
         onChangeText={(text) => onChange({ notes: text })}
-        {...fieldProps}
+        onFocusChange={(isFocused) => onFocusChange?.(isFocused ? 'notes' : null)}
+        isInSheet={isInSheet}
       />
     </>
   );

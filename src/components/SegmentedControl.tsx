@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
                 adjustsFontSizeToFit
               >
                 {label}
-                {detail !== undefined && <MutedSpan variant="control"> · {detail}</MutedSpan>}
+                {detail !== undefined && <MutedSpan> · {detail}</MutedSpan>}
               </ControlText>
             </View>
           </Touchable>

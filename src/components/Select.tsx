@@ -7,7 +7,7 @@ import { Sheet, SheetHeader } from './overlay/Sheet';
 import { DISABLED_OPACITY, FONTS, MIN_TOUCH_SIZE, PRESSED_OPACITY, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export interface SelectOption<Value> {
+interface SelectOption<Value> {
   readonly value: Value;
   readonly label: string;
 }
@@ -37,8 +37,15 @@ function OptionPicker<Value extends string | number>({
 }: OptionPickerProps<Value> & NativePickerProps): ReactElement {
   const colors = useColors();
   const items = useMemo(
-    () => options.map((option) => <Picker.Item key={option.value} {...option} />),
-    [options],
+    () =>
+      options.map((option) => (
+        <Picker.Item
+          key={option.value}
+          style={{ color: colors.text, backgroundColor: colors.surface }}
+          {...option}
+        />
+      )),
+    [options, colors],
   );
 
   function handleValueChange(_value: Value, index: number): void {

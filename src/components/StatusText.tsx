@@ -14,7 +14,7 @@ export function StatusText({ headline, detail, isError, style }: StatusTextProps
   return (
     <AppText variant="controlStrong" color={isError ? 'accent' : 'text'} style={style}>
       {headline}
-      {detail !== undefined && <MutedSpan variant="control"> · {detail}</MutedSpan>}
+      {detail !== undefined && <MutedSpan> · {detail}</MutedSpan>}
     </AppText>
   );
 }

@@ -19,14 +19,14 @@ export interface TextFieldProps extends Pick<
   error?: string;
   isInSheet?: boolean;
   onChangeText: (text: string) => void;
-  onBlur?: () => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function TextField({
   label,
   error,
   isInSheet = false,
-  onBlur,
+  onFocusChange,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -35,9 +35,9 @@ export function TextField({
   const { value, maxLength, multiline } = inputProps;
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
-  function handleBlur(): void {
-    setIsFocused(false);
-    onBlur?.();
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
   }
 
   return (
@@ -60,8 +60,8 @@ export function TextField({
           maxFontSizeMultiplier={BODY_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           style={[
             styles.input,
             multiline ? styles.multilineInput : styles.singleLineInput,

@@ -8,7 +8,7 @@ import { Wood } from './Board/Wood';
 
 export const THUMBNAIL_SIZE = 64;
 /** The same margin on every side, since a thumbnail has no coordinates. */
-const VIEW_SIZE = GRID_START + GRID_END;
+const THUMBNAIL_VIEW_SIZE = GRID_START + GRID_END;
 
 export const Thumbnail = memo(function Thumbnail({ value }: { value: string }): ReactElement {
   return (
@@ -16,9 +16,9 @@ export const Thumbnail = memo(function Thumbnail({ value }: { value: string }): 
       aria-hidden
       width={THUMBNAIL_SIZE}
       height={THUMBNAIL_SIZE}
-      viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
+      viewBox={`0 0 ${THUMBNAIL_VIEW_SIZE} ${THUMBNAIL_VIEW_SIZE}`}
     >
-      <Wood size={VIEW_SIZE} cornerRadius={50} />
+      <Wood size={THUMBNAIL_VIEW_SIZE} cornerRadius={50} />
       <FlatStones stones={decodeThumbnail(value)} diameter={CELL_SIZE} />
     </Svg>
   );

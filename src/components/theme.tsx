@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
 
-export const LIGHT_COLORS = {
+const LIGHT_COLORS = {
   background: '#F7F3EA',
   surface: '#FFFDF9',
   surfaceMuted: '#ECE5D7',
@@ -16,10 +16,10 @@ export const LIGHT_COLORS = {
   scrim: '#1F1B1673',
 };
 
-export type ThemeColors = typeof LIGHT_COLORS;
+type ThemeColors = typeof LIGHT_COLORS;
 export type ColorToken = keyof ThemeColors;
 
-export const DARK_COLORS: ThemeColors = {
+const DARK_COLORS: ThemeColors = {
   background: '#161412',
   surface: '#25221E',
   surfaceMuted: '#0D0C0B',
@@ -73,9 +73,19 @@ export const CONTENT_COLUMN = {
 } as const;
 
 const DarkThemeContext = createContext(false);
+const FontScaleContext = createContext(1);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  return <DarkThemeContext value={useColorScheme() === 'dark'}>{children}</DarkThemeContext>;
+  const { fontScale } = useWindowDimensions();
+  return (
+    <DarkThemeContext value={useColorScheme() === 'dark'}>
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+    </DarkThemeContext>
+  );
+}
+
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
 }
 
 export function useIsDarkTheme(): boolean {

@@ -2,29 +2,36 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { useBottomPadding } from './useBottomPadding';
 
-/** The height of the editor's header, players' row and controls in each layout. */
-const REGULAR_CONTROLS_HEIGHT = 362;
-const COMPACT_CONTROLS_HEIGHT = 258;
+/** The heights of the editor's header with the players' row, and of its controls. */
+const HEADER_HEIGHTS = { regular: 108, compact: 80 };
+const CONTROLS_HEIGHTS = { regular: 254, compact: 178 };
 const MIN_BOARD_SIZE = 300;
-/** On a tablet, a board at least this large needs no compact controls. */
+/** On a tablet, a board at least this large needs nothing to be compact. */
 const LARGE_BOARD_SIZE = 440;
 
-export interface BoardLayout {
+interface BoardLayout {
   readonly boardSize: number;
-  readonly isCompact: boolean;
+  readonly isHeaderCompact: boolean;
+  readonly areControlsCompact: boolean;
 }
 
-/** The controls become compact before the board shrinks below the screen's width. */
-export function calculateBoardLayout(width: number, height: number): BoardLayout {
-  const isCompact = height - REGULAR_CONTROLS_HEIGHT < Math.min(width, LARGE_BOARD_SIZE);
-  const freeHeight = height - (isCompact ? COMPACT_CONTROLS_HEIGHT : REGULAR_CONTROLS_HEIGHT);
-  return { isCompact, boardSize: Math.min(width, Math.max(freeHeight, MIN_BOARD_SIZE)) };
-}
-
-/** Depends only on the safe area, so the board keeps its size when the controls change. */
+/**
+ * On a short phone the header becomes compact first, then the controls, and only then does the
+ * board shrink. The layout depends only on the safe area, so a mode change never moves the board.
+ */
 export function useBoardLayout(): BoardLayout {
-  const { width, height } = useSafeAreaFrame();
+  const frame = useSafeAreaFrame();
   const { top, right, left } = useSafeAreaInsets();
-  const bottom = useBottomPadding();
-  return calculateBoardLayout(width - left - right, height - top - bottom);
+  const width = frame.width - left - right;
+  const height = frame.height - top - useBottomPadding();
+
+  const spareHeight = height - Math.min(width, LARGE_BOARD_SIZE) - CONTROLS_HEIGHTS.regular;
+  const isHeaderCompact = spareHeight < HEADER_HEIGHTS.regular;
+  const areControlsCompact = spareHeight < HEADER_HEIGHTS.compact;
+  const freeHeight =
+    height -
+    HEADER_HEIGHTS[isHeaderCompact ? 'compact' : 'regular'] -
+    CONTROLS_HEIGHTS[areControlsCompact ? 'compact' : 'regular'];
+  const boardSize = Math.min(width, Math.max(freeHeight, MIN_BOARD_SIZE));
+  return { boardSize, isHeaderCompact, areControlsCompact };
 }

@@ -14,7 +14,7 @@ export interface PlayMove extends Stone {
   readonly kind: 'play';
 }
 
-export interface NonPlayMove {
+interface NonPlayMove {
   readonly kind: 'pass' | 'resign';
   readonly color: Color;
   readonly x: null;

@@ -30,7 +30,7 @@ export type ImportWarning = Readonly<
   | { code: 'notesTruncated' }
 >;
 
-export interface ImportFailure {
+interface ImportFailure {
   readonly ok: false;
   readonly error: ImportError;
 }

@@ -3,8 +3,8 @@ import { useStore, type StoreApi } from 'zustand';
 
 import type { Services } from '../services/Services';
 import { createEditorStore, type EditorStore } from './editor/editorStore';
-import { createImportStore, type ImportStore } from './library/importStore';
-import { createRecordListStore, type RecordListStore } from './library/recordListStore';
+import { createImportStore, type ImportStore } from './storage/importStore';
+import { createRecordListStore, type RecordListStore } from './storage/recordListStore';
 import { createToastStore, type ToastActions, type ToastStore } from './toastStore';
 
 interface Stores {
@@ -21,10 +21,10 @@ function createStores(services: Services): Stores {
   const recordList = createRecordListStore(services.recordStore, (recordId) =>
     editor.getState().dispatch({ type: 'detachRecord', recordId }),
   );
-  // Clearing the search text reloads the list and ensures that it shows the imported records.
-  const fileImport = createImportStore(services, toast.getState(), () =>
-    recordList.getState().searchRecords(''),
-  );
+  const fileImport = createImportStore(services, toast.getState(), () => {
+    recordList.getState().resetList();
+    void recordList.getState().loadRecords();
+  });
   return { services, editor, recordList, fileImport, toast };
 }
 

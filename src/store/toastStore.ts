@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface ToastMessage {
+interface ToastMessage {
   readonly text: string;
   readonly isError: boolean;
 }

@@ -24,9 +24,13 @@ export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Pro
   for (const name of names) await getButton(page, name).tap();
 }
 
+export async function waitForOverlaysToClose(page: Page): Promise<void> {
+  await page.locator('[role=dialog]').first().waitFor({ state: 'detached' });
+}
+
 /** Waits until the board can be touched, and returns a mapping from points to page offsets. */
 export async function locateBoard(page: Page): Promise<(point: Point) => Offset> {
-  await page.locator('[role=dialog]').waitFor({ state: 'detached' });
+  await waitForOverlaysToClose(page);
   const box = await getBoard(page).boundingBox();
   if (box === null) throw new Error('The board has no bounding box');
   const scale = box.width / VIEW_SIZE;
@@ -71,16 +75,16 @@ export async function importFiles(
 /** Returns the stones that the board draws, as diagram rows. */
 export async function readBoardDiagram(page: Page): Promise<string[]> {
   const shapes = await getBoard(page)
-    .locator('use')
-    .evaluateAll((elements: SVGUseElement[]) =>
-      elements.map(({ href, x, y }) => ({
-        href: href.baseVal,
-        x: x.baseVal.value,
-        y: y.baseVal.value,
+    .locator('circle[fill^="url"]')
+    .evaluateAll((elements: SVGCircleElement[]) =>
+      elements.map((circle) => ({
+        fill: circle.getAttribute('fill'),
+        x: circle.cx.baseVal.value,
+        y: circle.cy.baseVal.value,
       })),
     );
-  const stones = shapes.map(({ href, x, y }): Stone => ({
-    color: href.endsWith('B') ? 'B' : 'W',
+  const stones = shapes.map(({ fill, x, y }): Stone => ({
+    color: fill?.endsWith('B)') ? 'B' : 'W',
     x: (x - GRID_START) / CELL_SIZE,
     y: (y - GRID_START) / CELL_SIZE,
   }));

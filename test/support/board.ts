@@ -5,6 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { findNearestPoint, getLineOffset, VIEW_SIZE } from '../../src/components/Board/geometry';
 import { MarkerLayer } from '../../src/components/Board/MarkerLayer';
+import { StoneLayer } from '../../src/components/Board/StoneLayer';
 import { formatPoint } from '../../src/go/point';
 import { parsePoint, splitTokens } from './notation';
 
@@ -44,9 +45,12 @@ export function getBoard() {
 
 /** Returns the drawn stones, as an object such as `{ D4: 'B' }`. */
 export function readStones() {
-  const shapes = getBoard().findAllByType('RNSVGUse');
+  const shapes = getBoard().findByType(StoneLayer.type).findAllByType('RNSVGCircle');
   return Object.fromEntries(
-    shapes.map(({ props }) => [formatPoint(findNearestPoint(props, VIEW_SIZE)), props.href.at(-1)]),
+    shapes.map(({ props: { cx, cy, fill } }) => [
+      formatPoint(findNearestPoint({ x: cx, y: cy }, VIEW_SIZE)),
+      fill.brushRef.at(-1),
+    ]),
   );
 }
 

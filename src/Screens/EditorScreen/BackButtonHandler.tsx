@@ -13,19 +13,19 @@ const EXIT_ACTIONS = {
   correction: { type: 'cancelCorrection' },
 } as const;
 
-const SCORING_QUESTION = {
+const SCORING_DIALOG_TEXT = {
   title: 'Leave scoring?',
   message: 'The game resumes, and the stones and points you marked are cleared.',
   cancelLabel: 'Keep scoring',
 };
 
-const CORRECTION_QUESTION = {
+const CORRECTION_DIALOG_TEXT = {
   title: 'Discard your fixes?',
   message: 'The game goes back to how it was before you started correcting.',
   cancelLabel: 'Keep fixing',
 };
 
-function hasDiscardableWork({ game, mode }: EditorDraft): boolean {
+function hasModeChanges({ game, mode }: EditorDraft): boolean {
   if (mode.kind === 'correction') return hasPendingEdits(game, mode);
   if (mode.kind !== 'scoring') return false;
   return mode.marks.deadStones.length > 0 || mode.marks.excludedPoints.length > 0;
@@ -35,7 +35,7 @@ function hasDiscardableWork({ game, mode }: EditorDraft): boolean {
 export function BackButtonHandler(): ReactElement {
   const dispatch = useEditorDispatch();
   const modeKind = useEditorStore((state) => state.draft.mode.kind);
-  const needsConfirmation = useEditorStore((state) => hasDiscardableWork(state.draft));
+  const needsConfirmation = useEditorStore((state) => hasModeChanges(state.draft));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function exitMode(): void {
@@ -51,7 +51,7 @@ export function BackButtonHandler(): ReactElement {
   return (
     <ConfirmDialog
       isOpen={isDialogOpen}
-      {...(modeKind === 'scoring' ? SCORING_QUESTION : CORRECTION_QUESTION)}
+      {...(modeKind === 'scoring' ? SCORING_DIALOG_TEXT : CORRECTION_DIALOG_TEXT)}
       confirmLabel="Discard"
       isDestructive
       onConfirm={exitMode}

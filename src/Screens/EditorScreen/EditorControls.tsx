@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { CONTENT_COLUMN, createThemedStyles, SPACING } from '../../components/theme';
 import { useBottomPadding } from '../../components/useBottomPadding';
 import { useEditorStore } from '../../store/StoreProvider';
 import { BackButtonHandler } from './BackButtonHandler';
 import { CorrectionPanel } from './correction/CorrectionPanel';
-import { MatchControls } from './MatchControls';
+import { PlayingControls } from './PlayingControls';
 import { ModeBar } from './ModeBar';
 import { PlacementConflictDialog } from './PlacementConflictDialog';
 import { PlacementControls } from './PlacementControls';
@@ -21,6 +23,7 @@ export const EditorControls = memo(function EditorControls({
   isCompact: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
   const modeKind = useEditorStore((state) => state.draft.mode.kind);
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
@@ -39,13 +42,14 @@ export const EditorControls = memo(function EditorControls({
             <StatusArea isCompact={isCompact} />
             <View style={{ gap: isCompact ? SPACING.sm : SPACING.md }}>
               <ModeBar />
-              {modeKind === 'playing' && <MatchControls {...controlsProps} />}
+              {modeKind === 'playing' && <PlayingControls {...controlsProps} />}
               {modeKind === 'placement' && <PlacementControls {...controlsProps} />}
               {modeKind === 'scoring' && <ScoringControls {...controlsProps} />}
             </View>
           </>
         )}
       </ScrollView>
+      <DoubleTapGuard key={`${modeKind}-${isFocused}`} />
       <ResetDialog isOpen={isResetDialogOpen} onClose={() => setIsResetDialogOpen(false)} />
       <PlacementConflictDialog />
       <BackButtonHandler />

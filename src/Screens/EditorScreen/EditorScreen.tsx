@@ -14,7 +14,7 @@ import { SaveSheet } from './SaveSheet';
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElement | null {
   const loadStatus = useEditorStore((state) => state.loadStatus);
-  const { boardSize, isCompact } = useBoardLayout();
+  const { boardSize, isHeaderCompact, areControlsCompact } = useBoardLayout();
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
 
   function openStorage(): void {
@@ -28,9 +28,9 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>): ReactElemen
   return (
     <Screen>
       <EditorHeader onOpenStorage={openStorage} onSave={() => setIsSaveSheetOpen(true)} />
-      <EditorPlayers isCompact={isCompact} />
+      <EditorPlayers isCompact={isHeaderCompact} />
       <EditorBoard size={boardSize} />
-      <EditorControls isCompact={isCompact} />
+      <EditorControls isCompact={areControlsCompact} />
       <SaveSheet isOpen={isSaveSheetOpen} onClose={() => setIsSaveSheetOpen(false)} />
       <EditorEffects />
     </Screen>

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FILL, Row } from '../../components/Row';
 import type { EditorDraft } from '../../store/editor/draft';
-import { findFirstOverwrittenMove, type SaveTarget } from '../../store/editor/savedGame';
+import { findOverwriteLoss, type SaveTarget } from '../../store/editor/savedGame';
 import { formatOverwriteEffect } from '../../store/messages/recordMessages';
 
 interface SaveButtonsProps {
@@ -18,26 +18,26 @@ export function SaveButtons({ draft, onSave }: SaveButtonsProps): ReactElement {
     return <Button label="Save" variant="primary" onPress={() => onSave('new')} />;
   }
 
-  const losesStoredMoves = findFirstOverwrittenMove(draft) !== null;
+  const losesStoredData = findOverwriteLoss(draft) !== null;
   return (
     <>
       <Row>
         <Button
           label="Save as new"
-          variant={losesStoredMoves ? 'primary' : 'secondary'}
+          variant={losesStoredData ? 'primary' : 'secondary'}
           onPress={() => onSave('new')}
           style={FILL}
         />
         <Button
           label="Overwrite"
-          variant={losesStoredMoves ? 'accentSecondary' : 'primary'}
+          variant={losesStoredData ? 'accentSecondary' : 'primary'}
           onPress={() => onSave('overwrite')}
           style={FILL}
         />
       </Row>
       <AppText
         variant="caption"
-        color={losesStoredMoves ? 'accent' : 'textMuted'}
+        color={losesStoredData ? 'accent' : 'textMuted'}
         style={styles.effect}
       >
         {formatOverwriteEffect(draft)}

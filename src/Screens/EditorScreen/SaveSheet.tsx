@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import { ErrorText } from '../../components/ErrorText';
 import { InfoIcon } from '../../components/icons';
-import { CardItem, ItemCard } from '../../components/ItemCard';
+import { ListCardRow, ListCard } from '../../components/ListCard';
 import type { OverlayState } from '../../components/overlay/Overlay';
 import { Sheet, SheetHeader } from '../../components/overlay/Sheet';
 import { RecordFields } from '../../components/RecordFields';
@@ -62,15 +62,15 @@ function SaveSheetContent({ onClose }: Pick<OverlayState, 'onClose'>): ReactElem
         image={<Thumbnail value={thumbnail} />}
       />
       {isScoringUnreviewed(draft) && (
-        <ItemCard>
-          <CardItem
+        <ListCard>
+          <ListCardRow
             icon={InfoIcon}
             tone="primary"
             title="No dead stones are marked"
             description="Go back and mark them"
             onPress={onClose}
           />
-        </ItemCard>
+        </ListCard>
       )}
       <RecordFields
         {...form}

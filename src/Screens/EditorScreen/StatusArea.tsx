@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../components/theme';
 import { getGameResult, isResigned } from '../../store/editor/game';
 import { useEditorStore } from '../../store/StoreProvider';
-import { ResignationBanner, TallyBanner } from './ResultBanner';
+import { ResignationBanner, TallyBanner } from './ResultBanners';
 import { StatusLine } from './StatusLine';
 
 /** The space between the board and the mode bar: a result banner, or else the status line. */

@@ -8,7 +8,7 @@ export interface ModeControlsProps {
  * and Resume, so that a double tap on one of those records no pass.
  */
 export const COMPACT_WIDTHS = {
-  matchTools: { width: '70%' },
+  playingTools: { width: '70%' },
   scoringTools: { width: '52%' },
   correctionExit: { width: '28%' },
 } as const;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { TrashIcon } from '../../components/icons';
-import { RecordFields } from '../../components/RecordFields';
+import { RecordFields, type RecordFieldName } from '../../components/RecordFields';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StatusText } from '../../components/StatusText';
@@ -20,7 +20,11 @@ import { RecordKomiSelect } from './RecordKomiSelect';
 
 const STATUS_SEGMENTS = RECORD_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
 
-export function DetailsForm(): ReactElement {
+interface DetailsFormProps {
+  onFocusChange: (field: RecordFieldName | null) => void;
+}
+
+export function DetailsForm({ onFocusChange }: DetailsFormProps): ReactElement {
   const navigation = useAppNavigation();
   const savedRecord = useReplayStore((state) => state.savedRecord);
   const { name, notes, komi, status, result } = useReplayStore((state) => state.editedRecord);
@@ -33,6 +37,11 @@ export function DetailsForm(): ReactElement {
   function saveEdits(edits: Partial<RecordDetails>): void {
     editDetails(edits);
     void saveDetails();
+  }
+
+  function handleFocusChange(field: RecordFieldName | null): void {
+    onFocusChange(field);
+    if (field === null) void saveDetails();
   }
 
   function handleDeleted(): void {
@@ -52,7 +61,7 @@ export function DetailsForm(): ReactElement {
         notes={notes}
         nameError={wasNameReverted ? `${NAME_REQUIRED_MESSAGE} The last one was kept.` : undefined}
         onChange={editDetails}
-        onBlur={saveDetails}
+        onFocusChange={handleFocusChange}
       />
       <Row>
         <SegmentedControl

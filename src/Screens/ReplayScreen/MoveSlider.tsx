@@ -9,8 +9,12 @@ import { countMoves, formatMoveTarget } from '../../go/move';
 import { formatMoveAnnouncement } from '../../store/messages/commonMessages';
 import { useReplayStore } from '../../store/replay/ReplayStoreProvider';
 
+export interface MoveSliderProps {
+  onSlidingChange: (isSliding: boolean) => void;
+}
+
 /** The slider, and beside it the displayed move as text. */
-export function MoveSlider(): ReactElement {
+export function MoveSlider({ onSlidingChange }: MoveSliderProps): ReactElement {
   const colors = useColors();
   const moves = useReplayStore((state) => state.savedRecord.moves);
   const cursor = useReplayStore((state) => state.cursor);
@@ -19,7 +23,12 @@ export function MoveSlider(): ReactElement {
   const move = moves[cursor - 1];
 
   return (
-    <View style={styles.row}>
+    <View
+      style={styles.row}
+      onTouchStart={() => onSlidingChange(true)}
+      onTouchEnd={() => onSlidingChange(false)}
+      onTouchCancel={() => onSlidingChange(false)}
+    >
       <Slider
         accessibilityLabel="Move slider"
         minimumValue={0}
@@ -47,6 +56,7 @@ export function MoveSlider(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs, gap: SPACING.md },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE, marginLeft: SPACING.sm },
+  // The library styles a wrapper; as a row, it stretches Android's thin native view to this height.
+  slider: { flex: 1, flexDirection: 'row', height: MIN_TOUCH_SIZE, marginLeft: SPACING.sm },
   move: { flexDirection: 'row', alignItems: 'center', gap: 6, width: 64 },
 });

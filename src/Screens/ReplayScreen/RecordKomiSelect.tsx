@@ -21,7 +21,7 @@ export function RecordKomiSelect({ komi, result, onChange }: RecordKomiSelectPro
     else setAdjustment({ komi: nextKomi, result: adjustedResult });
   }
 
-  function answerQuestion(shouldAdjust: boolean): void {
+  function applyKomiChange(shouldAdjust: boolean): void {
     if (adjustment !== null) onChange(shouldAdjust ? adjustment : { ...adjustment, result });
     setAdjustment(null);
   }
@@ -35,8 +35,8 @@ export function RecordKomiSelect({ komi, result, onChange }: RecordKomiSelectPro
         message={`With komi ${adjustment?.komi} instead of ${komi}, ${result} becomes ${adjustment?.result}.`}
         cancelLabel="Keep result"
         confirmLabel="Adjust result"
-        onConfirm={() => answerQuestion(true)}
-        onCancel={() => answerQuestion(false)}
+        onConfirm={() => applyKomiChange(true)}
+        onCancel={() => applyKomiChange(false)}
         onDismiss={() => setAdjustment(null)}
       />
     </>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
+import type { RecordFieldName } from '../../components/RecordFields';
 import { Screen } from '../../components/Screen';
 import { CONTENT_COLUMN, SPACING } from '../../components/theme';
 import { useBottomPadding } from '../../components/useBottomPadding';
@@ -16,6 +17,19 @@ import { ReplayHeader } from './ReplayHeader';
 
 export function RecordReplay({ record }: { record: GameRecord }): ReactElement {
   const paddingBottom = useBottomPadding();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isSliding, setIsSliding] = useState(false);
+  const [focusedField, setFocusedField] = useState<RecordFieldName | null>(null);
+
+  // iOS reveals only the caret, once, so the notes would grow under the keyboard.
+  const revealNotes = useCallback(() => {
+    if (focusedField === 'notes') scrollViewRef.current?.scrollToEnd();
+  }, [focusedField]);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealNotes);
+    return () => subscription.remove();
+  }, [revealNotes]);
+
   return (
     <ReplayStoreProvider record={record}>
       <Screen>
@@ -23,6 +37,10 @@ export function RecordReplay({ record }: { record: GameRecord }): ReactElement {
           <QuickSwitch />
         </ReplayHeader>
         <ScrollView
+          ref={scrollViewRef}
+          // On iOS, scrolling would take over a slider drag that drifts vertically.
+          scrollEnabled={!isSliding}
+          onContentSizeChange={revealNotes}
           automaticallyAdjustKeyboardInsets
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
@@ -30,9 +48,9 @@ export function RecordReplay({ record }: { record: GameRecord }): ReactElement {
         >
           <ReplayBoard />
           <View style={styles.controls}>
-            <ReplayControls />
+            <ReplayControls onSlidingChange={setIsSliding} />
             <RecordTools />
-            <DetailsForm />
+            <DetailsForm onFocusChange={setFocusedField} />
           </View>
         </ScrollView>
         <LeaveGuard />

@@ -14,7 +14,7 @@ export function RecordTools(): ReactElement {
   const copyRecord = useReplayStore((state) => state.copyRecord);
   const exportRecord = useReplayStore((state) => state.exportRecord);
   // A draft that failed to load may hold unsaved work too.
-  const hasUnsavedWork = useEditorStore(
+  const needsConfirmation = useEditorStore(
     (state) => state.loadStatus !== 'ready' || hasUnsavedChanges(state.draft),
   );
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -29,7 +29,7 @@ export function RecordTools(): ReactElement {
       <ToolButton
         label="Edit in editor"
         icon={SquarePenIcon}
-        onPress={hasUnsavedWork ? () => setIsDialogOpen(true) : openEditor}
+        onPress={needsConfirmation ? () => setIsDialogOpen(true) : openEditor}
       />
       <ToolButton label="Copy" icon={CopyIcon} onPress={copyRecord} />
       <ToolButton label="Export" icon={ShareIcon} onPress={exportRecord} />

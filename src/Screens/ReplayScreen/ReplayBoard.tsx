@@ -21,7 +21,7 @@ function getNextColor({ moves, firstPlayer, result }: GameRecord, cursor: number
 export function ReplayBoard(): ReactElement {
   const record = useReplayStore((state) => state.savedRecord);
   const cursor = useReplayStore((state) => state.cursor);
-  const { boardSize, isCompact } = useBoardLayout();
+  const { boardSize, isHeaderCompact } = useBoardLayout();
   const { setup, moves } = record;
   const positions = useMemo(() => buildPositions(setup, moves), [setup, moves]);
   const position = getPositionAt(positions, cursor);
@@ -36,7 +36,7 @@ export function ReplayBoard(): ReactElement {
         colorToPlay={getNextColor(record, cursor)}
         moveNumber={cursor}
         moveCount={countMoves(moves)}
-        isCompact={isCompact}
+        isCompact={isHeaderCompact}
       />
       <Board size={boardSize} position={position} markers={createLastMoveMarkers(lastMove)} />
     </>

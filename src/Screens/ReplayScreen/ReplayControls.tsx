@@ -7,9 +7,9 @@ import { FILL, Row } from '../../components/Row';
 import { StepButton } from '../../components/StepButton';
 import { countMoves } from '../../go/move';
 import { useReplayStore } from '../../store/replay/ReplayStoreProvider';
-import { MoveSlider } from './MoveSlider';
+import { MoveSlider, type MoveSliderProps } from './MoveSlider';
 
-export function ReplayControls(): ReactElement {
+export function ReplayControls(sliderProps: MoveSliderProps): ReactElement {
   const moveCount = useReplayStore((state) => countMoves(state.savedRecord.moves));
   const isAtStart = useReplayStore((state) => state.cursor === 0);
   const isAtEnd = useReplayStore((state) => state.cursor === moveCount);
@@ -18,7 +18,7 @@ export function ReplayControls(): ReactElement {
 
   return (
     <View>
-      <MoveSlider />
+      <MoveSlider {...sliderProps} />
       <Row>
         <Button
           label="First move"

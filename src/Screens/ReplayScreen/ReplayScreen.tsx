@@ -33,7 +33,12 @@ export function ReplayScreen({ navigation, route }: ScreenProps<'Replay'>): Reac
           <Button label="Retry" icon={RefreshCwIcon} onPress={retryLoad} />
         </EmptyState>
       ) : (
-        <ActivityIndicator aria-label="Loading record" color={colors.primary} style={FILL} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading record"
+          color={colors.primary}
+          style={FILL}
+        />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CircleXIcon, InfoIcon } from '../../components/icons';
-import { CardItem, ItemCard } from '../../components/ItemCard';
+import { ListCardRow, ListCard } from '../../components/ListCard';
 import { Sheet, SheetHeader } from '../../components/overlay/Sheet';
 import { formatCount } from '../../store/messages/commonMessages';
 import { formatFileOutcome } from '../../store/messages/recordMessages';
@@ -23,9 +23,9 @@ export function ImportReportSheet(): ReactElement {
             description="Your original files are unchanged."
             onClose={dismissReport}
           />
-          <ItemCard>
+          <ListCard>
             {report.entries.map(({ fileName, outcome }, index) => (
-              <CardItem
+              <ListCardRow
                 key={index}
                 icon={outcome.status === 'imported' ? InfoIcon : CircleXIcon}
                 tone={outcome.status === 'imported' ? 'primary' : 'accent'}
@@ -33,7 +33,7 @@ export function ImportReportSheet(): ReactElement {
                 description={formatFileOutcome(outcome)}
               />
             ))}
-          </ItemCard>
+          </ListCard>
           <Button label="Done" variant="primary" onPress={dismissReport} />
         </>
       )}

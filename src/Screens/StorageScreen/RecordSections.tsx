@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, SectionList, StyleSheet } from 'react-native';
 
 import { AppText, MutedSpan } from '../../components/AppText';
 import { CONTENT_COLUMN, SPACING } from '../../components/theme';
 import { useBottomPadding } from '../../components/useBottomPadding';
-import { RECORD_STATUSES } from '../../go/record';
-import type { RecordList } from '../../services/RecordStore';
+import { RECORD_STATUSES, type RecordStatus } from '../../go/record';
+import type { RecordList, RecordSummary } from '../../services/RecordStore';
 import { STATUS_LABELS } from '../../store/messages/recordMessages';
 import { RecordRow, type RecordRowActions } from './RecordRow';
 
 interface RecordSectionsProps extends RecordRowActions {
-  list: RecordList;
+  list: RecordList & { searchText: string };
   onEndReached: () => void;
 }
 
@@ -25,12 +25,18 @@ export function RecordSections({
     data: list.summaries.filter((record) => record.status === status),
   })).filter(({ data }) => data.length > 0);
 
+  const listRef = useRef<SectionList<RecordSummary, { key: RecordStatus }>>(null);
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [list.searchText]);
+
   return (
     <SectionList
+      ref={listRef}
       sections={sections}
       contentContainerStyle={[CONTENT_COLUMN, { paddingBottom }]}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
       initialNumToRender={9}
@@ -40,8 +46,7 @@ export function RecordSections({
       onEndReachedThreshold={1}
       renderSectionHeader={({ section }) => (
         <AppText role="heading" variant="controlStrong" style={styles.heading}>
-          {STATUS_LABELS[section.key]}{' '}
-          <MutedSpan variant="control">{list.counts[section.key]}</MutedSpan>
+          {STATUS_LABELS[section.key]} <MutedSpan>{list.counts[section.key]}</MutedSpan>
         </AppText>
       )}
       renderItem={({ item, index, section }) => (

@@ -14,7 +14,7 @@ import {
   SPACING,
   useColors,
 } from '../../components/theme';
-import type { RecordListStore } from '../../store/library/recordListStore';
+import type { RecordListStore } from '../../store/storage/recordListStore';
 import { useRecordListStore } from '../../store/StoreProvider';
 
 const SEARCH_LABEL = 'Search names and notes';

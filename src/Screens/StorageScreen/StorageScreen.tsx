@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { DownloadIcon } from '../../components/icons';
 import { Screen, ScreenHeader } from '../../components/Screen';
 import { CONTENT_COLUMN, SPACING } from '../../components/theme';
+import { useBoardLayout } from '../../components/useBoardLayout';
 import type { RecordSummary } from '../../services/RecordStore';
 import { useImportStore, useRecordListStore } from '../../store/StoreProvider';
 import { DeleteRecordDialog } from '../DeleteRecordDialog';
@@ -18,6 +19,7 @@ import { SearchField } from './SearchField';
 import { StorageContent } from './StorageContent';
 
 export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElement {
+  const { isHeaderCompact } = useBoardLayout();
   const loadRecords = useRecordListStore((state) => state.loadRecords);
   const resetList = useRecordListStore((state) => state.resetList);
   const importFiles = useImportStore((state) => state.importFiles);
@@ -46,7 +48,11 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
         />
       </ScreenHeader>
       <View style={styles.titleArea}>
-        <ControlText role="heading" variant="display">
+        <ControlText
+          role="heading"
+          variant={isHeaderCompact ? 'title' : 'display'}
+          style={!isHeaderCompact && styles.largeTitle}
+        >
           Storage
         </ControlText>
         <SearchField />
@@ -61,4 +67,5 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
 
 const styles = StyleSheet.create({
   titleArea: { ...CONTENT_COLUMN, paddingVertical: SPACING.xs, gap: SPACING.sm },
+  largeTitle: { paddingTop: SPACING.sm, paddingBottom: 2 },
 });

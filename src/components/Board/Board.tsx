@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { listStones, type BoardPosition } from '../../go/position';
@@ -31,12 +31,15 @@ interface BoardProps extends BoardContent {
 }
 
 export function Board({ size, position, markers, territory, input }: BoardProps): ReactElement {
+  const description = describePosition(position);
   const isInset = size < useSafeAreaFrame().width;
   return (
     <View
       accessible
       role="img"
-      aria-label={describePosition(position)}
+      aria-label={description}
+      // Without a handler, VoiceOver's double tap would press the centre of the board.
+      onAccessibilityTap={() => AccessibilityInfo.announceForAccessibility(description)}
       style={[styles.board, isInset && styles.insetBoard, { width: size, height: size }]}
     >
       <GridLayer />

@@ -20,7 +20,7 @@ const TouchSurface = memo(function TouchSurface({
   );
   useEffect(() => tracker.cancelTouch, [tracker]);
 
-  // Touch events are used instead of the pan's states, because a tap never activates a pan on iOS.
+  // Uses touch events, because on iOS a tap without movement does not activate a pan.
   const gesture = Gesture.Pan()
     .withTestId('board')
     .runOnJS(true)

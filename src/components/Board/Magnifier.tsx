@@ -1,8 +1,8 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { formatPoint, getPointIndex } from '../../go/point';
+import { formatPoint } from '../../go/point';
 import { listStones, type BoardPosition } from '../../go/position';
 import type { Color, Point } from '../../go/types';
 import { ControlText } from '../AppText';
@@ -16,7 +16,7 @@ import {
   STONE_RADIUS,
 } from './geometry';
 import { BoardSurface } from './GridLayer';
-import { StoneDefinitions, StoneShape } from './StoneShape';
+import { Stones } from './StoneShape';
 
 const ZOOM = 1.7;
 const VISIBLE_RADIUS = MAGNIFIER_RADIUS / ZOOM;
@@ -32,7 +32,6 @@ export interface MagnifierProps {
 
 export function Magnifier({ point, position, color, scale }: MagnifierProps): ReactElement {
   const colors = useColors();
-  const definitionsId = useId();
   const center = getMagnifierCenter(point);
   const diameter = MAGNIFIER_RADIUS * 2 * scale;
   const transform = [
@@ -54,16 +53,7 @@ export function Magnifier({ point, position, color, scale }: MagnifierProps): Re
       <View style={[styles.lens, { backgroundColor: colors.background }]}>
         <Svg width={diameter} height={diameter} viewBox={viewBox} style={StyleSheet.absoluteFill}>
           <BoardSurface />
-          <StoneDefinitions id={definitionsId} />
-          {visibleStones.map((stone) => (
-            <StoneShape
-              key={getPointIndex(stone)}
-              definitionsId={definitionsId}
-              color={stone.color}
-              centerX={getLineOffset(stone.x)}
-              centerY={getLineOffset(stone.y)}
-            />
-          ))}
+          <Stones stones={visibleStones} />
         </Svg>
         <View style={[styles.crosshair, styles.verticalLine]} />
         <View style={[styles.crosshair, styles.horizontalLine]} />

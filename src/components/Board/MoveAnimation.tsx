@@ -42,7 +42,7 @@ export function MoveAnimation({ position, scale }: MoveAnimationProps): ReactEle
   const previousPosition = useRef(position);
   const [capturedStones, setCapturedStones] = useState(NO_STONES);
   const addedStone = useSharedValue(CORNER_STONE);
-  const remaining = useSharedValue(0);
+  const remainingFraction = useSharedValue(0);
 
   useEffect(() => {
     const effect = findMoveEffect(previousPosition.current, position);
@@ -50,17 +50,17 @@ export function MoveAnimation({ position, scale }: MoveAnimationProps): ReactEle
     if (effect === null) return;
     setCapturedStones(effect.capturedStones);
     addedStone.set(effect.addedStone);
-    remaining.set(1);
-    remaining.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
-  }, [position, addedStone, remaining]);
+    remainingFraction.set(1);
+    remainingFraction.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+  }, [position, addedStone, remainingFraction]);
 
   const discStyle = useAnimatedStyle(() => ({
     backgroundColor: BOARD_COLORS.stone[addedStone.get().color],
-    opacity: remaining.get(),
+    opacity: remainingFraction.get(),
     transform: [
       { translateX: addedStone.get().x * CELL_SIZE * scale },
       { translateY: addedStone.get().y * CELL_SIZE * scale },
-      { scale: 1 + INITIAL_DISC_GROWTH * remaining.get() },
+      { scale: 1 + INITIAL_DISC_GROWTH * remainingFraction.get() },
     ],
   }));
 

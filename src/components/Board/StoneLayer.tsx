@@ -2,10 +2,9 @@ import { memo, useId, type ReactElement } from 'react';
 
 import { decodeCell } from '../../go/grid';
 import { BOARD_SIZE } from '../../go/point';
-import type { BoardPosition } from '../../go/position';
-import { getLineOffset } from './geometry';
+import { listStones, type BoardPosition } from '../../go/position';
 import { Layer } from './Layer';
-import { StoneDefinitions, StoneShape } from './StoneShape';
+import { StoneDefinitions, StoneShadows, StoneShape } from './StoneShape';
 
 interface StoneRowProps {
   definitionsId: string;
@@ -21,17 +20,7 @@ const StoneRow = memo(function StoneRow({
 }: StoneRowProps): (ReactElement | null)[] {
   return Array.from(cells, (cell, x) => {
     const color = decodeCell(Number(cell));
-    return (
-      color && (
-        <StoneShape
-          key={x}
-          definitionsId={definitionsId}
-          color={color}
-          centerX={getLineOffset(x)}
-          centerY={getLineOffset(y)}
-        />
-      )
-    );
+    return color && <StoneShape key={x} definitionsId={definitionsId} color={color} x={x} y={y} />;
   });
 });
 
@@ -46,6 +35,7 @@ export const StoneLayer = memo(function StoneLayer({
   return (
     <Layer>
       <StoneDefinitions id={definitionsId} />
+      <StoneShadows points={listStones(position)} />
       {Array.from({ length: BOARD_SIZE }, (_, y) => (
         <StoneRow
           key={y}

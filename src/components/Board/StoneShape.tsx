@@ -1,10 +1,12 @@
-import { Fragment, memo, type ReactElement } from 'react';
-import { Circle, Defs, G, RadialGradient, Stop, Use } from 'react-native-svg';
+import { memo, useId, type ReactElement } from 'react';
+import { Circle, Defs, G, RadialGradient, Stop } from 'react-native-svg';
 
 import { COLORS } from '../../go/color';
-import type { Color } from '../../go/types';
+import { getPointIndex } from '../../go/point';
+import type { Color, Point, Stone } from '../../go/types';
 import { BOARD_COLORS } from '../theme';
-import { STONE_RADIUS } from './geometry';
+import { Dots } from './Dots';
+import { getLineOffset, STONE_RADIUS } from './geometry';
 
 const GRADIENT_STOPS = {
   B: [
@@ -19,6 +21,12 @@ const GRADIENT_STOPS = {
   ],
 };
 
+/** Concentric translucent discs fade outwards like a gradient, at one path for all stones. */
+const SHADOW_DISCS = [
+  { diameter: STONE_RADIUS * 2.14, opacity: 0.11 },
+  { diameter: STONE_RADIUS * 1.94, opacity: 0.2 },
+];
+
 export function StoneGradient({ id, color }: { id: string; color: Color }): ReactElement {
   return (
     <RadialGradient id={id} cx="36%" cy="30%" fx="36%" fy="30%" r="75%">
@@ -29,43 +37,54 @@ export function StoneGradient({ id, color }: { id: string; color: Color }): Reac
   );
 }
 
-/** Defines a shaded stone of each colour, with its shadow, for `StoneShape` in the same Svg. */
-export const StoneDefinitions = memo(function StoneDefinitions({
-  id,
-}: {
-  id: string;
-}): ReactElement {
+/** Defines the gradients that each `StoneShape` in the same Svg refers to. */
+export function StoneDefinitions({ id }: { id: string }): ReactElement {
   return (
     <Defs>
-      <RadialGradient id={`${id}shadow`}>
-        <Stop offset={0.7} stopColor={BOARD_COLORS.shadow} stopOpacity={0.45} />
-        <Stop offset={1} stopColor={BOARD_COLORS.shadow} stopOpacity={0} />
-      </RadialGradient>
       {COLORS.map((color) => (
-        <Fragment key={color}>
-          <StoneGradient id={`${id}gradient${color}`} color={color} />
-          <G id={`${id}stone${color}`}>
-            <Circle cx={0.8} cy={1.3} r={STONE_RADIUS * 1.12} fill={`url(#${id}shadow)`} />
-            <Circle r={STONE_RADIUS} fill={`url(#${id}gradient${color})`} />
-          </G>
-        </Fragment>
+        <StoneGradient key={color} id={`${id}${color}`} color={color} />
       ))}
     </Defs>
   );
-});
-
-interface StoneShapeProps {
-  definitionsId: string;
-  color: Color;
-  centerX: number;
-  centerY: number;
 }
 
+export function StoneShadows({ points }: { points: readonly Point[] }): ReactElement {
+  return (
+    <G transform="translate(0.8 1.3)">
+      {SHADOW_DISCS.map((disc) => (
+        <Dots key={disc.diameter} points={points} color={BOARD_COLORS.shadow} {...disc} />
+      ))}
+    </G>
+  );
+}
+
+/** A circle of its own, because on a phone each `Use` emits layout events on every repaint. */
 export const StoneShape = memo(function StoneShape({
   definitionsId,
   color,
-  centerX,
-  centerY,
-}: StoneShapeProps): ReactElement {
-  return <Use href={`#${definitionsId}stone${color}`} x={centerX} y={centerY} />;
+  x,
+  y,
+}: Stone & { definitionsId: string }): ReactElement {
+  return (
+    <Circle
+      cx={getLineOffset(x)}
+      cy={getLineOffset(y)}
+      r={STONE_RADIUS}
+      fill={`url(#${definitionsId}${color})`}
+    />
+  );
 });
+
+/** A few stones with their shadows. The board itself uses `StoneLayer`. */
+export function Stones({ stones }: { stones: readonly Stone[] }): ReactElement {
+  const definitionsId = useId();
+  return (
+    <>
+      <StoneDefinitions id={definitionsId} />
+      <StoneShadows points={stones} />
+      {stones.map((stone) => (
+        <StoneShape key={getPointIndex(stone)} definitionsId={definitionsId} {...stone} />
+      ))}
+    </>
+  );
+}

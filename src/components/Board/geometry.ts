@@ -1,5 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
+import { clampValue } from '../../go/clampValue';
 import { BOARD_SIZE } from '../../go/point';
 import type { Point } from '../../go/types';
 
@@ -20,10 +21,6 @@ const MAGNIFIER_SIDE_MARGIN = 4;
 export interface Offset {
   readonly x: number;
   readonly y: number;
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 export function getLineOffset(lineIndex: number): number {

@@ -4,7 +4,7 @@ import { isSamePoint } from '../../go/point';
 import type { Point } from '../../go/types';
 import { findNearestPoint } from './geometry';
 
-/** A tap ends before this delay, so it never shows the magnifier. */
+/** A touch that ends before this delay, without moving, shows no magnifier. */
 const MAGNIFIER_DELAY_MS = 160;
 
 export interface TouchPreview {

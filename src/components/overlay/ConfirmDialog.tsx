@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { useFade } from '../useFade';
 import { Overlay, useIsOverlayOpen } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 interface DialogCardProps {
   title: string;
@@ -36,9 +37,7 @@ function DialogCard({
     <View style={styles.container}>
       <Animated.View style={[styles.card, fadeStyle]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
+          <OverlayTitle title={title} />
           <AppText variant="label" color="textMuted">
             {message}
           </AppText>

@@ -13,13 +13,11 @@ import {
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { DOUBLE_TAP_TIMEOUT_MS, DoubleTapGuard } from '../DoubleTapGuard';
 import { FILL } from '../Row';
 import { useColors } from '../theme';
 import { useBackHandler } from '../useBackHandler';
 import { useFade } from '../useFade';
-
-/** Longer than the exit animation, so that the second tap of a double tap reaches nothing below. */
-const UNMOUNT_DELAY_MS = 300;
 
 const OpenCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
 const IsOpenContext = createContext(false);
@@ -80,7 +78,7 @@ function OverlayLayer({ isOpen, onClose, children }: OverlayProps): ReactElement
         <Pressable role="button" aria-label="Close" onPress={onClose} style={FILL} />
       </Animated.View>
       <IsOpenContext value={isOpen}>{children}</IsOpenContext>
-      {!isOpen && <Pressable accessible={false} style={StyleSheet.absoluteFill} />}
+      <DoubleTapGuard key={String(isOpen)} />
     </View>
   );
 }
@@ -102,7 +100,7 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
   const isClosing = !isOpen && content !== null;
   useEffect(() => {
     if (!isClosing) return undefined;
-    const timer = setTimeout(() => setContent(null), UNMOUNT_DELAY_MS);
+    const timer = setTimeout(() => setContent(null), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isClosing]);
 
@@ -116,4 +114,6 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ layer: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  layer: { overflow: 'hidden' },
+});

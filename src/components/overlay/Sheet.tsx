@@ -18,6 +18,7 @@ import {
 } from '../theme';
 import { useBottomPadding } from '../useBottomPadding';
 import { Overlay, useIsOverlayOpen, type OverlayProps } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
@@ -26,10 +27,15 @@ interface SheetProps extends OverlayProps {
   isContentFixed?: boolean;
 }
 
-/** Replaces the library's background, which screen readers announce as an adjustable control. */
+// Screen readers announce the library's own background and handle as adjustable controls.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
   return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
 }
 
 function SheetPanel({
@@ -45,7 +51,7 @@ function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
-    if (!isOpen) sheetRef.current?.close();
+    if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
 
   return (
@@ -60,7 +66,7 @@ function SheetPanel({
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.sm}
       backgroundComponent={SheetBackground}
-      handleIndicatorStyle={styles.handle}
+      handleComponent={SheetHandle}
       containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       onClose={isOpen ? onClose : undefined}
     >
@@ -101,9 +107,7 @@ export function SheetHeader({
     <View style={styles.header}>
       {image}
       <View style={styles.headerTexts}>
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
+        <OverlayTitle title={title} />
         {description !== undefined && (
           <AppText variant="caption" color="textMuted">
             {description}
@@ -132,7 +136,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
-  handle: { width: 36, height: 5, backgroundColor: colors.border },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    margin: 10,
+    borderRadius: 3,
+    backgroundColor: colors.border,
+  },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   headerTexts: { flex: 1 },

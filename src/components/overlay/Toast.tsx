@@ -6,14 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ControlText } from '../AppText';
 import { Icon } from '../Icon';
 import { CircleAlertIcon, CircleCheckIcon } from '../icons';
-import {
-  BUTTON_HEIGHT,
-  CONTENT_COLUMN,
-  createThemedStyles,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-} from '../theme';
+import { CONTENT_COLUMN, createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
 import { useBoardLayout } from '../useBoardLayout';
 import { useFade } from '../useFade';
 
@@ -30,7 +23,7 @@ interface ToastProps {
 export function Toast({ message, onTimeout }: ToastProps): ReactElement {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + MIN_TOUCH_SIZE;
-  const { isCompact } = useBoardLayout();
+  const { isHeaderCompact } = useBoardLayout();
   const fadeStyle = useFade(true);
   const icon = message.isError ? CircleAlertIcon : CircleCheckIcon;
 
@@ -42,7 +35,7 @@ export function Toast({ message, onTimeout }: ToastProps): ReactElement {
 
   return (
     <Animated.View style={[styles.container, { top }, fadeStyle]}>
-      <View style={[styles.toast, isCompact && styles.compactToast]}>
+      <View style={[styles.toast, isHeaderCompact && styles.compactToast]}>
         <Icon icon={icon} color="background" />
         <ControlText variant="labelStrong" color="background" style={styles.text}>
           {message.text}
@@ -58,8 +51,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: BUTTON_HEIGHT,
-    marginTop: 6,
+    minHeight: 50,
+    marginTop: 7,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.control,
     backgroundColor: colors.text,

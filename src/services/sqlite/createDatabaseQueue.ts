@@ -2,7 +2,7 @@ import { initializeDatabase } from './initializeDatabase';
 import { MIGRATIONS } from './migrations';
 import type { SqlDatabase } from './SqlDatabase';
 
-export interface DatabaseQueue {
+interface DatabaseQueue {
   /** Runs `operation` after every operation enqueued before it has settled. */
   enqueueOperation<Result>(operation: (database: SqlDatabase) => Promise<Result>): Promise<Result>;
 }

@@ -9,7 +9,7 @@ import { getFirstPlayer, type EditorGame } from './game';
 import { getPositions } from './positionCache';
 
 /** The position that the board displays, and that a pressed point applies to. */
-export interface BoardView {
+interface BoardView {
   readonly position: BoardPosition;
   /** The moves that lead to `position`. */
   readonly playedMoves: readonly Move[];

@@ -55,6 +55,11 @@ function acceptPoint(
   return completeEdit(game, mode, moves, { kind: 'insert', moveNumber: mode.cursor + 1 });
 }
 
+function cancelPointRequest(mode: CorrectionMode, request: PointRequest): Transition {
+  const cancelsCorrection = request.kind === 'replace' && request.cancelsCorrection;
+  return { mode: cancelsCorrection ? mode.previousMode : { ...mode, pointRequest: null } };
+}
+
 function removeCursorPair(game: EditorGame, mode: CorrectionMode): Transition {
   const moves = removeMovePair(mode.pendingMoves, mode.cursor);
   return completeEdit(game, mode, moves, { kind: 'remove', moveNumber: mode.cursor });
@@ -87,7 +92,7 @@ export function reduceCorrection(
   const { pointRequest } = mode;
   if (pointRequest !== null) {
     if (action.type === 'pressPoint') return acceptPoint(game, mode, pointRequest, action.point);
-    return action.type === 'cancelPointRequest' ? { mode: { ...mode, pointRequest: null } } : null;
+    return action.type === 'cancelPointRequest' ? cancelPointRequest(mode, pointRequest) : null;
   }
 
   switch (action.type) {
@@ -97,7 +102,7 @@ export function reduceCorrection(
       return seekCursor(mode, action.cursor);
     case 'startReplacement':
       if (!canReplaceMove(mode)) return null;
-      return { mode: { ...mode, pointRequest: { kind: 'replace' } } };
+      return { mode: { ...mode, pointRequest: { kind: 'replace', cancelsCorrection: false } } };
     case 'startInsertion':
       if (!canInsertMovePair(mode)) return null;
       return { mode: { ...mode, pointRequest: { kind: 'insert', firstMove: null } } };

@@ -6,7 +6,7 @@ import { createGame, type EditorGame } from './game';
 export const PLACEMENT_OPTIONS = ['bw', 'b', 'w', 'move', 'delete'] as const;
 export type PlacementOption = (typeof PLACEMENT_OPTIONS)[number];
 
-export interface PlayingMode {
+interface PlayingMode {
   readonly kind: 'playing';
 }
 
@@ -25,7 +25,9 @@ export interface ScoringMode {
 
 /** An edit at the correction cursor that still needs a point from the board. */
 export type PointRequest =
-  { readonly kind: 'replace' } | { readonly kind: 'insert'; readonly firstMove: Move | null };
+  // `cancelsCorrection` is set when the request itself opened the correction.
+  | { readonly kind: 'replace'; readonly cancelsCorrection: boolean }
+  | { readonly kind: 'insert'; readonly firstMove: Move | null };
 
 /** A completed edit; `moveNumber` is the first move that it replaced, inserted or removed. */
 export type MoveEdit =

@@ -7,7 +7,7 @@ import { KOMI_VALUES } from '../../go/record';
 import { canInsertMovePair, canReplaceMove } from './correction';
 import { PLACEMENT_OPTIONS, type CorrectionMode, type EditorDraft } from './draft';
 
-export interface StoredDraft extends Omit<EditorDraft, 'sourceRecord'> {
+interface StoredDraft extends Omit<EditorDraft, 'sourceRecord'> {
   readonly sourceRecordId: string | null;
 }
 
@@ -47,7 +47,7 @@ const SCORING = v.object({
 });
 
 const POINT_REQUEST = v.variant('kind', [
-  v.object({ kind: v.literal('replace') }),
+  v.object({ kind: v.literal('replace'), cancelsCorrection: v.boolean() }),
   v.object({ kind: v.literal('insert'), firstMove: v.nullable(MOVE) }),
 ]);
 

@@ -9,9 +9,11 @@ import { reducePlaying } from './playingReducer';
 import { adoptResult, applyRecordEdits, createLinkedDraft, linkSavedRecord } from './recordLink';
 import { reduceScoring } from './scoringReducer';
 
+const UNDOABLE_KEYS = ['setup', 'moves', 'chosenFirstPlayer'] as const;
+
 export interface EditorState {
   readonly draft: EditorDraft;
-  /** The game before each change of its setup or moves, oldest first. Never stored. */
+  /** The game before each undoable change, oldest first. Never stored. */
   readonly undoStack: readonly EditorGame[];
   readonly notice: EditorNotice | null;
 }
@@ -64,7 +66,7 @@ function reduceDraft(draft: EditorDraft, action: EditorAction): Transition {
       return startCorrection(draft);
     case 'setKomi':
       if (draft.mode.kind === 'correction' || isResigned(draft.game)) return null;
-      return { game: setKomi(draft.game, action.komi) };
+      return { game: adoptResult(setKomi(draft.game, action.komi), draft.sourceRecord) };
     case 'editSaveForm':
       return { saveFormEdits: { ...draft.saveFormEdits, ...action.edits } };
     case 'linkSavedRecord':
@@ -85,8 +87,7 @@ function applyTransition(state: EditorState, transition: Transition): EditorStat
   const { notice = null, ...changes } = transition;
   const draft = { ...state.draft, ...changes };
   const previousGame = state.draft.game;
-  const isUndoable =
-    draft.game.setup !== previousGame.setup || draft.game.moves !== previousGame.moves;
+  const isUndoable = UNDOABLE_KEYS.some((key) => draft.game[key] !== previousGame[key]);
   const undoStack = isUndoable ? [...state.undoStack, previousGame] : state.undoStack;
   return { draft, undoStack, notice };
 }

@@ -35,7 +35,8 @@ function playPass(game: EditorGame): Transition {
 
 function startReplacementAt(game: EditorGame, moveNumber: number): Transition {
   const mode = { ...createCorrectionMode(game, PLAYING_MODE), cursor: moveNumber };
-  return canReplaceMove(mode) ? { mode: { ...mode, pointRequest: { kind: 'replace' } } } : null;
+  if (!canReplaceMove(mode)) return null;
+  return { mode: { ...mode, pointRequest: { kind: 'replace', cancelsCorrection: true } } };
 }
 
 export function reducePlaying(game: EditorGame, action: EditorAction): Transition {

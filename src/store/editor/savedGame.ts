@@ -1,4 +1,5 @@
 import { isSameMove } from '../../go/move';
+import { createPosition, subtractStones } from '../../go/position';
 import type { RecordContent, RecordStatus } from '../../go/record';
 import type { EditorDraft, SaveForm } from './draft';
 import { getFirstPlayer, getGameResult } from './game';
@@ -34,11 +35,20 @@ export function buildSavedGame(draft: EditorDraft, target: SaveTarget): SavedGam
   };
 }
 
-/** Returns the number of the first stored move that Overwrite would remove or replace. */
-export function findFirstOverwrittenMove({ game, sourceRecord }: EditorDraft): number | null {
-  const storedMoves = sourceRecord?.moves ?? [];
-  const index = storedMoves.findIndex((move, index) => !isSameMove(move, game.moves[index]));
-  return index === -1 ? null : index + 1;
+type OverwriteLoss = { kind: 'moves'; firstMoveNumber: number } | { kind: 'setup' | 'result' };
+
+/** Returns the main part of the source record that Overwrite would remove or replace, if any. */
+export function findOverwriteLoss(draft: EditorDraft): OverwriteLoss | null {
+  const { sourceRecord } = draft;
+  if (sourceRecord === null) return null;
+
+  const { setup, moves, result } = buildSavedGame(draft, 'overwrite');
+  const moveIndex = sourceRecord.moves.findIndex((move, index) => !isSameMove(move, moves[index]));
+  if (moveIndex !== -1) return { kind: 'moves', firstMoveNumber: moveIndex + 1 };
+
+  const lostStones = subtractStones(createPosition(sourceRecord.setup), createPosition(setup));
+  if (lostStones.length > 0) return { kind: 'setup' };
+  return sourceRecord.result !== null && sourceRecord.result !== result ? { kind: 'result' } : null;
 }
 
 /** Returns true in scoring when the user has neither marked a dead stone nor pressed Tally. */

@@ -14,7 +14,7 @@ import { formatIllegalReason, formatRefusal } from './noticeMessages';
 
 const getFinalPosition = memoizeOne(buildFinalPosition);
 
-function formatTarget(move: Move): string {
+function formatPointOrPass(move: Move): string {
   return move.kind === 'play' ? formatMoveTarget(move) : 'a pass';
 }
 
@@ -24,8 +24,8 @@ function formatEdit(edit: MoveEdit, moves: readonly Move[]): string {
   const keptMoves = moveCount === 1 ? 'No move dropped' : `All ${moveCount} moves kept`;
   switch (edit.kind) {
     case 'replace': {
-      const previousTarget = formatTarget(edit.previousMove);
-      const target = formatTarget(getMove(moves, edit.moveNumber));
+      const previousTarget = formatPointOrPass(edit.previousMove);
+      const target = formatPointOrPass(getMove(moves, edit.moveNumber));
       return `Move ${edit.moveNumber} changed from ${previousTarget} to ${target}. ${keptMoves}`;
     }
     case 'insert':
@@ -49,7 +49,7 @@ function formatRequestHint(mode: CorrectionMode, request: PointRequest): string 
   if (request.kind === 'insert') {
     return `Tap the ${request.firstMove === null ? 'first' : 'second'} of the two missed moves`;
   }
-  return `Recorded as ${formatTarget(getMove(mode.pendingMoves, mode.cursor))}. Tap the right point`;
+  return `Recorded as ${formatPointOrPass(getMove(mode.pendingMoves, mode.cursor))}. Tap the right point`;
 }
 
 export function getCorrectionStatus(
@@ -69,7 +69,7 @@ export function getCorrectionStatus(
   const conflict = findBlockingConflict(game, mode);
   if (conflict !== null) {
     const { moveNumber, reason } = conflict;
-    const target = formatTarget(getMove(pendingMoves, moveNumber));
+    const target = formatPointOrPass(getMove(pendingMoves, moveNumber));
     return {
       headline: 'Fix it too, or step back',
       detail: `Move ${moveNumber} at ${target} now ${formatIllegalReason(reason)}`,

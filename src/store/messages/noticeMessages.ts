@@ -1,5 +1,6 @@
 import type { PlacementConflict } from '../../go/placement';
 import { formatPoint } from '../../go/point';
+import { MAX_MOVE_COUNT } from '../../go/record';
 import type { IllegalMoveReason } from '../../go/types';
 import type { Refusal } from '../editor/notice';
 
@@ -24,7 +25,7 @@ export function formatRefusal(refusal: Refusal): string {
     case 'ko':
       return 'Ko: play elsewhere first';
     case 'moveLimit':
-      return 'A record holds at most 1,000 moves';
+      return `A record holds at most ${MAX_MOVE_COUNT.toLocaleString('en-US')} moves`;
     case 'emptyPoint':
       return `There is no stone on ${formatPoint(refusal.point)}`;
     case 'neutralPoint':

@@ -3,8 +3,8 @@ import type { RecordStatus } from '../../go/record';
 import { formatResult } from '../../go/result';
 import type { EditorDraft } from '../editor/draft';
 import type { DraftLoadError } from '../editor/draftStorage';
-import { findFirstOverwrittenMove, type SavedGame } from '../editor/savedGame';
-import type { FileOutcome } from '../library/importFile';
+import { findOverwriteLoss, type SavedGame } from '../editor/savedGame';
+import type { FileOutcome } from '../storage/importFile';
 import {
   formatCount,
   formatMovesAfter,
@@ -44,15 +44,20 @@ export function formatSavedGame({ moves, komi, result, status }: SavedGame): str
 export function formatOverwriteEffect(draft: EditorDraft): string | null {
   if (draft.sourceRecord === null) return null;
 
-  const { name, moves } = draft.sourceRecord;
-  const moveNumber = findFirstOverwrittenMove(draft);
-  if (moveNumber === null) {
-    return `Overwrite replaces “${name}” (${formatCount(countMoves(moves), 'move')}).`;
+  const { name, moves, result } = draft.sourceRecord;
+  const loss = findOverwriteLoss(draft);
+  switch (loss?.kind) {
+    case undefined:
+      return `Overwrite replaces “${name}” (${formatCount(countMoves(moves), 'move')}).`;
+    case 'setup':
+      return `Overwrite removes setup stones from “${name}”.`;
+    case 'result':
+      return `Overwrite does not keep the result ${result} of “${name}”.`;
+    case 'moves':
+      return loss.firstMoveNumber > Math.min(countMoves(draft.game.moves), countMoves(moves))
+        ? `Overwrite drops ${formatMovesAfter(moves, loss.firstMoveNumber - 1)} from “${name}”.`
+        : `Overwrite changes the stored moves of “${name}”, starting at move ${loss.firstMoveNumber}.`;
   }
-  if (moveNumber > Math.min(countMoves(draft.game.moves), countMoves(moves))) {
-    return `Overwrite drops ${formatMovesAfter(moves, moveNumber - 1)} from “${name}”.`;
-  }
-  return `Overwrite changes the stored moves of “${name}”, starting at move ${moveNumber}.`;
 }
 
 export function formatFileOutcome(outcome: FileOutcome): string {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { clampValue } from '../../go/clampValue';
 import { countMoves } from '../../go/move';
 import type { GameRecord, RecordDetails } from '../../go/record';
 import type { Services } from '../../services/Services';
@@ -88,7 +89,7 @@ export function createReplayStore(
       cursor: 0,
 
       seekCursor(cursor) {
-        set({ cursor: Math.min(Math.max(Math.round(cursor), 0), moveCount) });
+        set({ cursor: clampValue(Math.round(cursor), 0, moveCount) });
       },
 
       stepCursor(offset) {

@@ -1,15 +1,19 @@
-import { impactAsync, notificationAsync } from 'expo-haptics';
+import { impactAsync, notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { hapticsService } from '../../../src/services/expo/hapticsService';
 import { keepAwakeService } from '../../../src/services/expo/keepAwakeService';
 
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
+  AndroidHaptics: { Virtual_Key: 'virtual-key' },
   notificationAsync: jest.fn(),
   ImpactFeedbackStyle: { Light: 'light' },
   NotificationFeedbackType: { Error: 'error' },
 }));
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
@@ -37,5 +41,17 @@ describe.each([
     service[methodName]();
 
     expect(catchSpy).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('playImpact on Android', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('uses the key haptic instead of the vibration motor', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    hapticsService.playImpact();
+
+    expect(performAndroidHapticsAsync).toHaveBeenCalledWith('virtual-key');
   });
 });

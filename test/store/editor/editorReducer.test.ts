@@ -79,6 +79,12 @@ describe('undoChange', () => {
     expect(state.draft.game).toMatchObject({ setup: [], nextSetupColor: 'B' });
   });
 
+  it('reverts a switch of the first player', () => {
+    const state = applyActions(EMPTY_STATE, 'startPlacement', 'switchFirstPlayer', 'undoChange');
+
+    expect(getFirstPlayer(state.draft.game)).toBe('B');
+  });
+
   it.each(['resetGame', 'startScoring', 'startCorrection'])('does nothing after %s', (action) => {
     const state = applyActions(EMPTY_STATE, createPressAction('D4'), action);
 

@@ -1,5 +1,5 @@
 import { createEditorStore } from '../../../src/store/editor/editorStore';
-import { importFile } from '../../../src/store/library/importFile';
+import { importFile } from '../../../src/store/storage/importFile';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { createFakeFile } from '../../fakes/fakeFiles';
 import { flushPromises, loadEditorStore } from '../../support/editorState';

@@ -1,9 +1,9 @@
 import { createEditorState } from '../../../src/store/editor/editorReducer';
-import { buildSavedGame } from '../../../src/store/editor/savedGame';
+import { buildSavedGame, findOverwriteLoss } from '../../../src/store/editor/savedGame';
 import { hasUnsavedChanges } from '../../../src/store/editor/selectors';
 import { applyActions, createPressAction } from '../../support/editorState';
 import { TEN_MOVES } from '../../support/games';
-import { parseStones } from '../../support/notation';
+import { parseMoves, parseStones } from '../../support/notation';
 import { createRecord } from '../../support/records';
 
 const RECORD = createRecord({ moves: TEN_MOVES, result: 'B+2.5', status: 'completed' });
@@ -38,6 +38,13 @@ describe('a draft loaded from a record', () => {
 
   it.each([
     ['an undone move', [createPressAction('K10'), 'undoChange']],
+    [
+      'a reverted komi',
+      [
+        { type: 'setKomi', komi: 7.5 },
+        { type: 'setKomi', komi: 6.5 },
+      ],
+    ],
     ['a correction that changes nothing', ['startCorrection', 'confirmCorrection']],
     ['the deletion of the record', [{ type: 'detachRecord', recordId: RECORD.id }]],
   ])('keeps the result after %s', (_name, actions) => {
@@ -62,6 +69,20 @@ describe('a draft loaded from a record', () => {
     { type: 'applyRecordEdits', record: createRecord({ id: 'record-2' }), edits: { komi: 5.5 } },
   ])('ignores $type for another record', (action) => {
     expect(applyActions(LINKED_STATE, action)).toBe(LINKED_STATE);
+  });
+});
+
+describe('findOverwriteLoss', () => {
+  it.each([
+    [null, {}],
+    [null, { moves: TEN_MOVES.slice(0, 5) }],
+    [{ kind: 'moves', firstMoveNumber: 2 }, { moves: parseMoves('D4 pass') }],
+    [{ kind: 'setup' }, { setup: parseStones('B', 'K10') }],
+    [{ kind: 'result' }, { result: 'W+T' }],
+  ])('returns %j for stored record %#', (expectedLoss, storedFields) => {
+    const draft = { ...LINKED_STATE.draft, sourceRecord: { ...RECORD, ...storedFields } };
+
+    expect(findOverwriteLoss(draft)).toEqual(expectedLoss);
   });
 });
 

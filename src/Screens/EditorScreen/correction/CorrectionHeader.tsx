@@ -15,8 +15,8 @@ import { getPreviewStatus } from '../../../store/messages/editorMessages';
 import { useEditorDispatch, useEditorStore } from '../../../store/StoreProvider';
 import { MoveEditSheet } from './MoveEditSheet';
 
-/** A longer detail takes the headline's line too, so that the panel fits a short phone. */
-const MAX_DETAIL_LENGTH_WITH_HEADLINE = 70;
+/** A longer detail takes the headline's line too, so that the panel does not scroll. */
+const MAX_DETAIL_LENGTHS = { regular: 88, compact: 60 };
 
 interface HeaderButtonProps {
   mode: CorrectionMode;
@@ -66,16 +66,17 @@ export function CorrectionHeader({ game, mode, isCompact }: CorrectionHeaderProp
     ? getCorrectionStatus(game, mode, notice)
     : getPreviewStatus(mode, previewPoint);
   const showsWriteFailure = hasAutosaveFailed && mode.pointRequest === null;
+  const fitsHeadline = detail.length <= MAX_DETAIL_LENGTHS[isCompact ? 'compact' : 'regular'];
 
   return (
     <View style={styles.header}>
       <View style={FILL}>
-        {(showsWriteFailure || detail.length <= MAX_DETAIL_LENGTH_WITH_HEADLINE) && (
+        {(showsWriteFailure || fitsHeadline) && (
           <AppText variant="labelStrong" color="accent">
             {showsWriteFailure ? WRITE_FAILED_MESSAGE : headline}
           </AppText>
         )}
-        <AppText variant="caption" color={isError ? 'text' : 'textMuted'}>
+        <AppText variant="caption" color={isError || !fitsHeadline ? 'text' : 'textMuted'}>
           {detail}
         </AppText>
       </View>

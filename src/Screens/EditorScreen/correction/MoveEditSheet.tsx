@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListPlusIcon, MoveIcon, TrashIcon } from '../../../components/icons';
-import { CardItem, ItemCard } from '../../../components/ItemCard';
+import { ListCardRow, ListCard } from '../../../components/ListCard';
 import type { OverlayState } from '../../../components/overlay/Overlay';
 import { Sheet, SheetHeader } from '../../../components/overlay/Sheet';
 import { formatMove } from '../../../go/move';
@@ -30,9 +30,9 @@ export function MoveEditSheet({ mode, isOpen, onClose }: MoveEditSheetProps): Re
         title={move ? `Move ${cursor} · ${formatMove(move)}` : 'Start of the game'}
         description="The rest of the game is kept."
       />
-      <ItemCard>
+      <ListCard>
         {move && (
-          <CardItem
+          <ListCardRow
             icon={MoveIcon}
             tone="accent"
             title="Change its point"
@@ -43,7 +43,7 @@ export function MoveEditSheet({ mode, isOpen, onClose }: MoveEditSheetProps): Re
           />
         )}
         {canInsertMovePair(mode) && (
-          <CardItem
+          <ListCardRow
             icon={ListPlusIcon}
             tone="accent"
             title={move ? 'Insert two moves after it' : 'Insert two moves'}
@@ -52,7 +52,7 @@ export function MoveEditSheet({ mode, isOpen, onClose }: MoveEditSheetProps): Re
           />
         )}
         {canRemoveMovePair(mode) && (
-          <CardItem
+          <ListCardRow
             icon={TrashIcon}
             tone="accent"
             title={`Remove moves ${cursor} and ${cursor + 1}`}
@@ -60,7 +60,7 @@ export function MoveEditSheet({ mode, isOpen, onClose }: MoveEditSheetProps): Re
             onPress={() => selectEdit({ type: 'removeMovePair' })}
           />
         )}
-      </ItemCard>
+      </ListCard>
     </Sheet>
   );
 }

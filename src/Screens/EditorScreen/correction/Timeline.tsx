@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../components/theme';
+import { clampValue } from '../../../go/clampValue';
 import type { Move } from '../../../go/types';
 import { TimelineEntry } from './TimelineEntry';
 
@@ -12,7 +13,7 @@ const VISIBLE_ENTRY_COUNT = 7;
 
 function getFirstVisibleIndex(cursor: number, entryCount: number): number {
   const centeredIndex = cursor - Math.floor(VISIBLE_ENTRY_COUNT / 2);
-  return Math.max(0, Math.min(centeredIndex, entryCount - VISIBLE_ENTRY_COUNT));
+  return clampValue(centeredIndex, 0, entryCount - VISIBLE_ENTRY_COUNT);
 }
 
 function getEntryKey(_move: Move | null, index: number): string {
@@ -64,7 +65,7 @@ export const Timeline = memo(function Timeline({ moves, cursor }: TimelineProps)
   return (
     <FlatList
       ref={listRef}
-      aria-label="Move timeline"
+      accessibilityLabel="Move timeline"
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.list}

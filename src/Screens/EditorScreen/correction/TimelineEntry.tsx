@@ -44,7 +44,7 @@ const EntryStone = memo(function EntryStone({ move, moveNumber }: EntryStoneProp
         {move.kind === 'resign' ? (
           <FlagIcon size={14} color={color} />
         ) : (
-          <ControlText variant="smallStrong" allowFontScaling={false} style={{ color, fontSize }}>
+          <ControlText variant="smallStrong" maxFontScale={1} style={{ color, fontSize }}>
             {moveNumber}
           </ControlText>
         )}

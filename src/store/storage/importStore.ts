@@ -5,18 +5,18 @@ import { formatCount, READ_FAILED_MESSAGE } from '../messages/commonMessages';
 import type { ToastActions } from '../toastStore';
 import { importFile, type FileOutcome } from './importFile';
 
-export interface ImportProgress {
+interface ImportProgress {
   readonly fileNumber: number;
   readonly fileCount: number;
   readonly fileName: string;
 }
 
-export interface ImportReportEntry {
+interface ImportReportEntry {
   readonly fileName: string;
   readonly outcome: FileOutcome;
 }
 
-export interface ImportReport {
+interface ImportReport {
   readonly fileCount: number;
   readonly importedCount: number;
   /** The files that failed, then the files with warnings. */

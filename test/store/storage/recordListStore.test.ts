@@ -1,4 +1,4 @@
-import { createRecordListStore } from '../../../src/store/library/recordListStore';
+import { createRecordListStore } from '../../../src/store/storage/recordListStore';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { flushPromises } from '../../support/editorState';
 import { createRecord } from '../../support/records';

@@ -15,7 +15,7 @@ import { useEditorDispatch, useEditorStore } from '../../store/StoreProvider';
 import { COMPACT_WIDTHS, type ModeControlsProps } from './controlsLayout';
 import { ResignDialog } from './ResignDialog';
 
-export function MatchControls({ isCompact, onReset }: ModeControlsProps): ReactElement {
+export function PlayingControls({ isCompact, onReset }: ModeControlsProps): ReactElement {
   const dispatch = useEditorDispatch();
   const hasMoves = useEditorStore((state) => state.draft.game.moves.length > 0);
   const isReadOnly = useEditorStore((state) => isResigned(state.draft.game));
@@ -25,7 +25,7 @@ export function MatchControls({ isCompact, onReset }: ModeControlsProps): ReactE
 
   return (
     <Container>
-      <ToolBar isCompact={isCompact} style={isCompact && COMPACT_WIDTHS.matchTools}>
+      <ToolBar isCompact={isCompact} style={isCompact && COMPACT_WIDTHS.playingTools}>
         <ToolButton label="Reset" icon={RotateCcwIcon} onPress={onReset} />
         <ToolButton
           label="Resign"

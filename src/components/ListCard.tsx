@@ -7,8 +7,8 @@ import { ChevronRightIcon, type LucideIcon } from './icons';
 import { createThemedStyles, getSurfaceStyle, RADIUS, SPACING } from './theme';
 import { Touchable } from './Touchable';
 
-/** A card of `CardItem` rows with separators. */
-export function ItemCard({ children }: { children: ReactNode }): ReactElement {
+/** A card of `ListCardRow` rows with separators. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
@@ -21,7 +21,7 @@ export function ItemCard({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface CardItemProps {
+interface ListCardRowProps {
   icon: LucideIcon;
   tone: 'accent' | 'primary';
   title: string;
@@ -29,7 +29,13 @@ interface CardItemProps {
   onPress?: () => void;
 }
 
-export function CardItem({ icon, tone, title, description, onPress }: CardItemProps): ReactElement {
+export function ListCardRow({
+  icon,
+  tone,
+  title,
+  description,
+  onPress,
+}: ListCardRowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>

@@ -4,7 +4,7 @@ import type { RecordList, RecordStore } from '../../services/RecordStore';
 
 const INITIAL_ROW_LIMIT = 30;
 
-export type RecordListState =
+type RecordListState =
   | { readonly status: 'loading' }
   | { readonly status: 'failed' }
   | ({ readonly status: 'ready'; readonly searchText: string } & RecordList);
