@@ -7,7 +7,8 @@ const PHONE_STYLES = `
   body { user-select: none; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
-  * { scrollbar-width: none; overscroll-behavior-x: none; }
+  * { scrollbar-width: none; }
+  [role=slider] { touch-action: none; }
 `;
 
 /** Lets the Escape key stand in for Android's back button. */

@@ -63,6 +63,11 @@ export function ControlText(props: AppTextProps): ReactElement {
   return <AppText numberOfLines={1} maxFontScale={CONTROL_FONT_SCALE} {...props} />;
 }
 
+/** Wrapping text that shares a fixed height with controls. */
+export function PanelText(props: AppTextProps): ReactElement {
+  return <AppText maxFontScale={CONTROL_FONT_SCALE} {...props} />;
+}
+
 /** A muted span of regular weight, at the size of the text that contains it. */
 export function MutedSpan({ children }: { children: ReactNode }): ReactElement {
   return <Text style={[styles.span, { color: useColors().textMuted }]}>{children}</Text>;

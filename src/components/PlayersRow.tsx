@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatColor } from '../go/color';
 import type { Color } from '../go/types';
-import { AppText, CONTROL_FONT_SCALE, ControlText } from './AppText';
+import { ControlText, PanelText } from './AppText';
 import { StoneIcon } from './StoneIcon';
 import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING, type ColorToken } from './theme';
 
@@ -92,9 +92,9 @@ export function PlayersRow({
         >
           {moveNumber}
           {totalText !== '' && (
-            <AppText variant="caption" color="textMuted" maxFontScale={CONTROL_FONT_SCALE}>
+            <PanelText variant="caption" color="textMuted">
               {totalText}
-            </AppText>
+            </PanelText>
           )}
         </ControlText>
       </View>

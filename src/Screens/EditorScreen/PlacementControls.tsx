@@ -82,7 +82,9 @@ export function PlacementControls({ isCompact, onReset }: ModeControlsProps): Re
         <Button label="Reset" icon={RotateCcwIcon} onPress={onReset} style={FILL} />
         <Button style={styles.firstPlayer} {...firstPlayerProps}>
           {firstPlayerIcon}
-          <ControlText variant="bodyStrong">{firstPlayerProps.label}</ControlText>
+          <ControlText variant="bodyStrong" adjustsFontSizeToFit style={styles.firstPlayerLabel}>
+            {firstPlayerProps.label}
+          </ControlText>
           <Icon icon={ArrowLeftRightIcon} size={16} />
         </Button>
       </Row>
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
   overlappingStone: { marginLeft: -7 },
   contentSizedOption: { flexBasis: 'auto', paddingHorizontal: 2 },
   compactActions: { width: 94 },
-  firstPlayer: { paddingHorizontal: SPACING.md },
+  firstPlayer: { maxWidth: '64%', paddingHorizontal: SPACING.md },
+  firstPlayerLabel: { flexShrink: 1 },
 });

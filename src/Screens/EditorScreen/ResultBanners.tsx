@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { PanelText } from '../../components/AppText';
 import { FILL } from '../../components/Row';
 import { StoneIcon } from '../../components/StoneIcon';
 import { createThemedStyles, getSurfaceStyle, RADIUS, SPACING } from '../../components/theme';
@@ -26,12 +26,12 @@ function ScoreRow({ color, sum, total, isCompact }: ScoreRowProps): ReactElement
   return (
     <View accessible aria-label={`${formatColor(color)}: ${sum} = ${total}`} style={styles.row}>
       <StoneIcon color={color} size={isCompact ? 12 : 14} />
-      <AppText variant={isCompact ? 'small' : 'caption'} color="textMuted" style={FILL}>
+      <PanelText variant={isCompact ? 'small' : 'caption'} color="textMuted" style={FILL}>
         {sum}
-      </AppText>
-      <AppText variant={isCompact ? 'smallStrong' : 'labelStrong'} isTabular>
+      </PanelText>
+      <PanelText variant={isCompact ? 'smallStrong' : 'labelStrong'} isTabular>
         {total}
-      </AppText>
+      </PanelText>
     </View>
   );
 }
@@ -53,9 +53,9 @@ export function TallyBanner({ game, mode, isCompact }: TallyBannerProps): ReactE
   const whiteSum = `${formatSum(score.whiteTerritory, score.whiteCaptures)} + ${game.komi} komi`;
   return (
     <View style={[styles.card, isCompact ? styles.compactTally : styles.tally]}>
-      <AppText variant={isCompact ? 'subtitle' : 'title'}>
+      <PanelText variant={isCompact ? 'subtitle' : 'title'}>
         {formatResult(getScoringResult(game, mode))}
-      </AppText>
+      </PanelText>
       <ScoreRow color="B" sum={blackSum} total={score.blackTotal} isCompact={isCompact} />
       <ScoreRow color="W" sum={whiteSum} total={score.whiteTotal} isCompact={isCompact} />
     </View>
@@ -66,9 +66,9 @@ export function ResignationBanner({ result }: { result: string }): ReactElement 
   const styles = useStyles();
   return (
     <View style={[styles.card, styles.row, styles.resignation]}>
-      <AppText variant="subtitle" style={FILL}>
+      <PanelText variant="subtitle" style={FILL}>
         {formatResult(result)}
-      </AppText>
+      </PanelText>
       <UndoButton />
     </View>
   );

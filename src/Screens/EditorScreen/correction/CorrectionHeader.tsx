@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { PanelText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { UndoIcon, WrenchIcon } from '../../../components/icons';
 import { FILL } from '../../../components/Row';
@@ -72,13 +72,13 @@ export function CorrectionHeader({ game, mode, isCompact }: CorrectionHeaderProp
     <View style={styles.header}>
       <View style={FILL}>
         {(showsWriteFailure || fitsHeadline) && (
-          <AppText variant="labelStrong" color="accent">
+          <PanelText variant="labelStrong" color="accent">
             {showsWriteFailure ? WRITE_FAILED_MESSAGE : headline}
-          </AppText>
+          </PanelText>
         )}
-        <AppText variant="caption" color={isError || !fitsHeadline ? 'text' : 'textMuted'}>
+        <PanelText variant="caption" color={isError || !fitsHeadline ? 'text' : 'textMuted'}>
           {detail}
-        </AppText>
+        </PanelText>
       </View>
       <HeaderButton mode={mode} isCompact={isCompact} onOpenSheet={() => setIsSheetOpen(true)} />
       <MoveEditSheet mode={mode} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

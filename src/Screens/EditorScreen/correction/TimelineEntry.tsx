@@ -127,6 +127,6 @@ const useStyles = createThemedStyles((colors) => ({
   illegal: { backgroundColor: colors.accent },
   stone: { width: STONE_SIZE, height: STONE_SIZE, alignItems: 'center', justifyContent: 'center' },
   stoneLabel: { position: 'absolute' },
-  truncatedStone: { opacity: 0.6 },
+  truncatedStone: { opacity: 0.66 },
   truncatedCaption: { textDecorationLine: 'line-through' },
 }));
