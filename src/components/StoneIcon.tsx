@@ -1,8 +1,7 @@
-import { memo, useId, type ReactElement } from 'react';
-import Svg, { Circle, Defs } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Color } from '../go/types';
-import { StoneGradient } from './Board/StoneShape';
 import { BOARD_COLORS } from './theme';
 
 interface StoneIconProps {
@@ -10,24 +9,23 @@ interface StoneIconProps {
   size: number;
 }
 
-/** A single stone, outlined so that both colours are visible in both themes. */
-export const StoneIcon = memo(function StoneIcon({ color, size }: StoneIconProps): ReactElement {
-  const gradientId = useId();
-  const radius = size / 2;
+/**
+ * A single stone, outlined so that both colours are visible in both themes. An inset shadow shades
+ * it, because one view is cheaper to mount than an Svg with a gradient.
+ */
+export function StoneIcon({ color, size }: StoneIconProps): ReactElement {
+  const { highlight, edge } = BOARD_COLORS.stoneShading[color];
+  const spread = color === 'B' ? size * 0.2 : 0;
+  const shading = `inset ${-size * 0.13}px ${-size * 0.17}px ${size * 0.36}px ${spread}px ${edge}`;
   return (
-    <Svg aria-hidden width={size} height={size}>
-      <Defs>
-        <StoneGradient id={gradientId} color={color} />
-      </Defs>
-      <Circle
-        cx={radius}
-        cy={radius}
-        r={radius - 0.4}
-        fill={`url(#${gradientId})`}
-        stroke={BOARD_COLORS.stoneOutline}
-        strokeOpacity={0.6}
-        strokeWidth={0.8}
-      />
-    </Svg>
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        backgroundColor: highlight,
+        boxShadow: `${shading}, 0 0 0 0.7px ${BOARD_COLORS.stoneOutline}99`,
+      }}
+    />
   );
-});
+}

@@ -45,6 +45,10 @@ export const BOARD_COLORS = {
   selection: LIGHT_COLORS.primary,
   correction: LIGHT_COLORS.accent,
   stone: { B: '#16171A', W: '#FFFFFF' },
+  stoneShading: {
+    B: { highlight: '#63676E', body: '#27292D', bodyOffset: 0.35, edge: '#08090A' },
+    W: { highlight: '#FFFFFF', body: '#F3F0E9', bodyOffset: 0.55, edge: '#C9C3B6' },
+  },
   stoneOutline: '#8C8477',
 } as const;
 

@@ -1,9 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { CircleAlertIcon, RefreshCwIcon } from '../../components/icons';
+import { ReadFailure } from '../../components/ReadFailure';
 import { FILL } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useColors } from '../../components/theme';
@@ -25,13 +23,7 @@ export function ReplayScreen({ navigation, route }: ScreenProps<'Replay'>): Reac
     <Screen>
       <ReplayHeader />
       {state.status === 'failed' ? (
-        <EmptyState
-          icon={CircleAlertIcon}
-          title="Could not open this record"
-          description="Nothing was changed or deleted."
-        >
-          <Button label="Retry" icon={RefreshCwIcon} onPress={retryLoad} />
-        </EmptyState>
+        <ReadFailure title="Could not open this record" onRetry={retryLoad} />
       ) : (
         <ActivityIndicator
           accessible

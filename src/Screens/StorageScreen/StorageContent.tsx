@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { CircleAlertIcon, DownloadIcon, RefreshCwIcon, SearchXIcon } from '../../components/icons';
+import { DownloadIcon, SearchXIcon } from '../../components/icons';
+import { ReadFailure } from '../../components/ReadFailure';
 import { useImportStore, useRecordListStore } from '../../store/StoreProvider';
 import { LoadingRows } from './LoadingRows';
 import type { RecordRowActions } from './RecordRow';
@@ -20,15 +21,7 @@ export const StorageContent = memo(function StorageContent(
 
   if (list.status === 'loading') return <LoadingRows />;
   if (list.status === 'failed') {
-    return (
-      <EmptyState
-        icon={CircleAlertIcon}
-        title="Could not load your records"
-        description="Nothing was changed or deleted."
-      >
-        <Button label="Retry" icon={RefreshCwIcon} onPress={loadRecords} />
-      </EmptyState>
-    );
+    return <ReadFailure title="Could not load your records" onRetry={loadRecords} />;
   }
   if (list.summaries.length > 0) {
     return <RecordSections list={list} onEndReached={loadMoreRecords} {...rowActions} />;

@@ -8,31 +8,19 @@ import { BOARD_COLORS } from '../theme';
 import { Dots } from './Dots';
 import { getLineOffset, STONE_RADIUS } from './geometry';
 
-const GRADIENT_STOPS = {
-  B: [
-    { offset: 0, stopColor: '#63676E' },
-    { offset: 0.35, stopColor: '#27292D' },
-    { offset: 1, stopColor: '#08090A' },
-  ],
-  W: [
-    { offset: 0, stopColor: '#FFFFFF' },
-    { offset: 0.55, stopColor: '#F3F0E9' },
-    { offset: 1, stopColor: '#C9C3B6' },
-  ],
-};
-
 /** Concentric translucent discs fade outwards like a gradient, at one path for all stones. */
 const SHADOW_DISCS = [
   { diameter: STONE_RADIUS * 2.14, opacity: 0.11 },
   { diameter: STONE_RADIUS * 1.94, opacity: 0.2 },
 ];
 
-export function StoneGradient({ id, color }: { id: string; color: Color }): ReactElement {
+function StoneGradient({ id, color }: { id: string; color: Color }): ReactElement {
+  const { highlight, body, bodyOffset, edge } = BOARD_COLORS.stoneShading[color];
   return (
     <RadialGradient id={id} cx="36%" cy="30%" fx="36%" fy="30%" r="75%">
-      {GRADIENT_STOPS[color].map((stop) => (
-        <Stop key={stop.offset} {...stop} />
-      ))}
+      <Stop offset={0} stopColor={highlight} />
+      <Stop offset={bodyOffset} stopColor={body} />
+      <Stop offset={1} stopColor={edge} />
     </RadialGradient>
   );
 }

@@ -5,7 +5,7 @@ import type { Point } from '../../go/types';
 import { findNearestPoint } from './geometry';
 
 /** A touch that ends before this delay, without moving, shows no magnifier. */
-const MAGNIFIER_DELAY_MS = 160;
+const MAGNIFIER_DELAY_MS = 200;
 
 export interface TouchPreview {
   readonly point: Point;
