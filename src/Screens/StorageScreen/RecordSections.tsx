@@ -26,7 +26,10 @@ export function RecordSections({
   })).filter(({ data }) => data.length > 0);
 
   const listRef = useRef<SectionList<RecordSummary, { key: RecordStatus }>>(null);
+  const previousSearchText = useRef(list.searchText);
   useEffect(() => {
+    if (list.searchText === previousSearchText.current) return;
+    previousSearchText.current = list.searchText;
     listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [list.searchText]);
 
