@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ChevronLastIcon, RefreshCwIcon, WrenchIcon } from '../../components/icons';
+import { ChevronLastIcon, RefreshCwIcon } from '../../components/icons';
 import { FILL } from '../../components/Row';
 import { StatusText } from '../../components/StatusText';
 import { SPACING } from '../../components/theme';
@@ -21,11 +21,7 @@ function findOccupyingMoveNumber({ draft, notice }: EditorStore): number | null 
 
 function StatusContent(): ReactElement {
   const state = useEditorStore((editorState) => editorState);
-  const { draft, previewPoint, hasAutosaveFailed, dispatch, retryAutosave } = state;
-  if (previewPoint !== null) {
-    return <StatusText {...getPreviewStatus(draft.mode, previewPoint)} style={styles.preview} />;
-  }
-
+  const { draft, hasAutosaveFailed, dispatch, retryAutosave } = state;
   const status = getEditorStatus(state);
   const moveNumber = findOccupyingMoveNumber(state);
   if (moveNumber !== null) {
@@ -36,7 +32,6 @@ function StatusContent(): ReactElement {
           label={`Fix move ${moveNumber}`}
           variant="accentTinted"
           size="small"
-          icon={WrenchIcon}
           onPress={() => dispatch({ type: 'startReplacementAt', moveNumber })}
         />
       </>
@@ -53,7 +48,6 @@ function StatusContent(): ReactElement {
           icon={RefreshCwIcon}
           onPress={retryAutosave}
         />
-        <UndoButton />
       </>
     );
   }
@@ -69,15 +63,24 @@ function StatusContent(): ReactElement {
           onPress={() => dispatch({ type: 'seekToEnd' })}
         />
       )}
-      <UndoButton />
     </>
   );
 }
 
 export const StatusLine = memo(function StatusLine(): ReactElement {
+  const mode = useEditorStore((state) => state.draft.mode);
+  const previewPoint = useEditorStore((state) => state.previewPoint);
+  if (previewPoint !== null) {
+    return (
+      <View style={styles.line}>
+        <StatusText {...getPreviewStatus(mode, previewPoint)} style={styles.preview} />
+      </View>
+    );
+  }
   return (
     <View style={styles.line}>
       <StatusContent />
+      <UndoButton />
     </View>
   );
 });

@@ -69,6 +69,14 @@ describe('a refused move', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  it('leaves Undo available beside the offered fix', async () => {
+    await renderApp();
+    await tapPoints('Q16 Q16');
+    await pressButtons('Undo');
+
+    expect(readStones()).toEqual({});
+  });
+
   it('plays the error haptic', async () => {
     const { haptics } = await renderApp({ game: { moves: TEN_MOVES } });
     await tapPoints('Q16');
