@@ -47,6 +47,18 @@ describe('the back button in the editor', () => {
     expect(getRadio('Match, Scoring')).toBeChecked();
   });
 
+  it.each([
+    ['Keep scoring', 'Match, Scoring'],
+    ['Discard', 'Match, In game'],
+  ])('asks before it clears scoring marks, and %s gives "%s"', async (buttonName, modeLabel) => {
+    await pressButtons('Score');
+    await tapPoints('D4');
+    await pressAndroidBack();
+    await pressButtons(buttonName);
+
+    expect(getRadio(modeLabel)).toBeChecked();
+  });
+
   describe('after an edit', () => {
     beforeEach(async () => {
       await tapPoints('D4');
